@@ -1,0 +1,628 @@
+openapi: 3.0.3
+info:
+  title: Fretless API
+  version: 1.0.0
+  description: |
+    String lengths count Unicode code points after trimming, and no string may contain U+0000.
+    A request body may be up to 2 MB. Every failure has the `ErrorResponse` body.
+
+    The server validates synced rows against the schemas in this file, and encrypts each field whose schema is marked
+    `x-encrypted` before it reaches the database.
+security:
+  - bearerAuth: []
+tags:
+  - name: health
+  - name: auth
+  - name: sync
+  - name: rows
+    description: One REST resource for each synced table. Members only; a counsellor gets 403.
+  - name: raw
+    description: Routes that are not JSON request and response, which the server mounts by hand.
+
+paths:
+  # Health
+  /healthz:
+    get:
+      operationId: getHealth
+      tags: [health]
+      summary: Reports that the process is running.
+      security: []
+      responses:
+        "200":
+          description: The process is running.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/Health" }
+        default: { $ref: "#/components/responses/Error" }
+  /readyz:
+    get:
+      operationId: getReadiness
+      tags: [health]
+      summary: Reports whether the instance can serve; 503 if the database is unreachable.
+      security: []
+      responses:
+        "200":
+          description: The instance can serve.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/Health" }
+        default: { $ref: "#/components/responses/Error" }
+
+  # Accounts
+  /auth/register:
+    post:
+      operationId: register
+      tags: [auth]
+      summary: Starts a sign-up and e-mails a code.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/RegisterRequest" }
+      responses:
+        "202":
+          description: Accepted, whether or not the address already has an account.
+        default: { $ref: "#/components/responses/Error" }
+  /auth/code:
+    post:
+      operationId: requestCode
+      tags: [auth]
+      summary: E-mails a sign-in code.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/CodeRequest" }
+      responses:
+        "202":
+          description: Accepted, whether or not the address has an account.
+        default: { $ref: "#/components/responses/Error" }
+  /auth/login:
+    post:
+      operationId: login
+      tags: [auth]
+      summary: Exchanges a code or a password for a session.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/LoginRequest" }
+      responses:
+        "200":
+          description: The session.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/LoginResponse" }
+        default: { $ref: "#/components/responses/Error" }
+  /auth/logout:
+    post:
+      operationId: logout
+      tags: [auth]
+      summary: Revokes the session that the bearer `token` or `revocation_token` names.
+      responses:
+        "204":
+          description: The session is revoked.
+        default: { $ref: "#/components/responses/Error" }
+
+  # Synced tables
+  /sync:
+    post:
+      operationId: sync
+      tags: [sync]
+      summary: Applies queued ops in order and returns the rows changed since the cursor.
+      description: >-
+        An invalid op is `rejected` in `results` and never fails the request. More than 200 ops is 400 `too_many_ops`.
+        A counsellor gets 403.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/SyncRequest" }
+      responses:
+        "200":
+          description: One result for each op, and a page of changes.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/SyncResponse" }
+        default: { $ref: "#/components/responses/Error" }
+  /{collection}:
+    parameters:
+      - $ref: "#/components/parameters/Collection"
+    get:
+      operationId: listRows
+      tags: [rows]
+      summary: Lists the member's rows in id order.
+      parameters:
+        - { name: cursor, in: query, schema: { type: string } }
+        - { name: limit, in: query, schema: { type: integer, minimum: 1, maximum: 500, default: 500 } }
+      responses:
+        "200":
+          description: A page of rows.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/RowPage" }
+        default: { $ref: "#/components/responses/Error" }
+    post:
+      operationId: createRow
+      tags: [rows]
+      summary: Writes a row, as a `/sync` op does.
+      description: >-
+        `id` and `updated_at` may be omitted; the server then supplies them. A write that loses to a newer one is 409.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/Row" }
+      responses:
+        "201":
+          description: The stored row.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/Row" }
+        default: { $ref: "#/components/responses/Error" }
+  /{collection}/{id}:
+    parameters:
+      - $ref: "#/components/parameters/Collection"
+      - { name: id, in: path, required: true, schema: { $ref: "#/components/schemas/Id" } }
+    get:
+      operationId: getRow
+      tags: [rows]
+      summary: Returns one row. Another member's row is 404.
+      responses:
+        "200":
+          description: The row.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/Row" }
+        default: { $ref: "#/components/responses/Error" }
+    put:
+      operationId: replaceRow
+      tags: [rows]
+      summary: Replaces an existing row.
+      description: >-
+        `id` and `updated_at` may be omitted. A write that loses to a newer one is 409.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/Row" }
+      responses:
+        "200":
+          description: The stored row.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/Row" }
+        default: { $ref: "#/components/responses/Error" }
+    patch:
+      operationId: updateRow
+      tags: [rows]
+      summary: Changes the given fields of an existing row.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/Payload" }
+      responses:
+        "200":
+          description: The stored row.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/Row" }
+        default: { $ref: "#/components/responses/Error" }
+    delete:
+      operationId: deleteRow
+      tags: [rows]
+      summary: Deletes a row, as a `/sync` op does.
+      responses:
+        "204":
+          description: The row is deleted.
+        default: { $ref: "#/components/responses/Error" }
+
+components:
+  securitySchemes:
+    bearerAuth: { type: http, scheme: bearer, bearerFormat: JWT }
+
+  parameters:
+    Collection:
+      name: collection
+      in: path
+      required: true
+      description: The table name, with hyphens for underscores.
+      schema:
+        type: string
+        enum:
+          [
+            profiles,
+            worries,
+            worry-ratings,
+            mood-entries,
+            goals,
+            goal-checks,
+            quests,
+            journal-entries,
+            favourites,
+            strategy-ratings,
+            safety-plans,
+          ]
+
+  responses:
+    Error:
+      description: A failure.
+      content:
+        application/json:
+          schema: { $ref: "#/components/schemas/ErrorResponse" }
+
+  schemas:
+    # Errors and health
+    ErrorCode:
+      type: string
+      enum:
+        - invalid_request # 400: the request is malformed
+        - too_many_ops # 400
+        - unauthorized # 401
+        - account_deleted # 401
+        - invalid_credentials # 401
+        - forbidden # 403
+        - not_found # 404
+        - method_not_allowed # 405
+        - conflict # 409
+        - body_too_large # 413
+        - validation_failed # 422: `field` names the invalid value
+        - date_in_future # 422
+        - date_too_old # 422
+        - row_limit_reached # 422
+        - rate_limited # 429
+        - internal_error # 500
+        - unavailable # 503
+    Error:
+      type: object
+      required: [code, message]
+      properties:
+        code: { $ref: "#/components/schemas/ErrorCode" }
+        message: { type: string, description: For developers. The app chooses its own words from `code`. }
+        field: { type: string }
+    ErrorResponse:
+      type: object
+      required: [error]
+      properties:
+        error: { $ref: "#/components/schemas/Error" }
+    Health:
+      type: object
+      required: [status]
+      properties:
+        status: { type: string }
+
+    # Enums
+    Role: { type: string, enum: [member, counsellor] }
+    AgeBand: { type: string, enum: ["12-14", "15-17", "18-25"] }
+    Stage: { type: string, enum: [precontemplation, contemplation, preparation, action, maintenance] }
+    FeelingTag: { type: string, enum: [anxiety, sadness, overwhelm, anger, loneliness, stress, other] }
+    Area: { type: string, enum: [sleep, stress, habits, social, movement, other] }
+    WorryStatus: { type: string, enum: [active, resolved] }
+    GoalStatus: { type: string, enum: [active, done, archived] }
+    QuestStatus: { type: string, enum: [open, done, skipped] }
+    AvatarShape: { type: string, enum: [blob, cloud, spiky, drop, ghost, block, horned, fuzzy] }
+    AvatarColour: { type: string, enum: [apricot, lilac, sky, lime, rose, mint, sun, slate] }
+    AvatarEyes: { type: string, enum: [wide, tired, angry, calm, dots, teary] }
+    AvatarMouth: { type: string, enum: [wavy, frown, flat, open, smile, gritted] }
+
+    # Values and their limits
+    Id: { type: string, format: uuid }
+    Timestamp:
+      type: string
+      format: date-time
+      description: RFC 3339, kept to the millisecond. A device sends its own UTC offset; the server returns UTC.
+    LocalDate: { type: string, format: date, description: "A local calendar date, never converted between zones." }
+    ReminderTime: { type: string, pattern: "^([01][0-9]|2[0-3]):[0-5][0-9]$" }
+    Nickname: { type: string, minLength: 1, maxLength: 30 }
+    WorryTitle: { type: string, minLength: 1, maxLength: 60, x-encrypted: true }
+    WorryNotes: { type: string, maxLength: 2000, nullable: true, x-encrypted: true }
+    Intensity: { type: integer, minimum: 1, maximum: 10 }
+    Mood: { type: integer, minimum: 1, maximum: 5 }
+    Emotion: { type: string, minLength: 1, maxLength: 30 }
+    Emotions:
+      { type: array, maxItems: 3, items: { $ref: "#/components/schemas/Emotion" }, default: [], x-encrypted: true }
+    MoodNote: { type: string, maxLength: 500, nullable: true, x-encrypted: true }
+    GoalTitle: { type: string, minLength: 1, maxLength: 80, x-encrypted: true }
+    TargetPerWeek: { type: integer, minimum: 1, maximum: 7 }
+    QuestSlotIndex: { type: integer, minimum: 0, maximum: 2 }
+    QuestXp: { type: integer, minimum: 0, maximum: 50 }
+    JournalPrompt: { type: string, maxLength: 300, nullable: true, x-encrypted: true }
+    JournalBody: { type: string, minLength: 1, maxLength: 20000, x-encrypted: true }
+    SafetyPlanLine: { type: string, minLength: 1, maxLength: 300 }
+    SafetyPlanLines:
+      {
+        type: array,
+        maxItems: 20,
+        items: { $ref: "#/components/schemas/SafetyPlanLine" },
+        default: [],
+        x-encrypted: true,
+      }
+    ContactName: { type: string, maxLength: 60 }
+    ContactPhone: { type: string, maxLength: 30 }
+    Contact:
+      type: object
+      required: [name, phone]
+      properties:
+        name: { $ref: "#/components/schemas/ContactName" }
+        phone: { $ref: "#/components/schemas/ContactPhone" }
+    Contacts:
+      { type: array, maxItems: 20, items: { $ref: "#/components/schemas/Contact" }, default: [], x-encrypted: true }
+    Avatar:
+      type: object
+      required: [shape, colour, eyes, mouth]
+      properties:
+        shape: { $ref: "#/components/schemas/AvatarShape" }
+        colour: { $ref: "#/components/schemas/AvatarColour" }
+        eyes: { $ref: "#/components/schemas/AvatarEyes" }
+        mouth: { $ref: "#/components/schemas/AvatarMouth" }
+
+    # Rows. In a write, unknown and read-only fields are ignored, an omitted nullable field is null, and an omitted
+    # `created_at` is `updated_at`. A response holds every field. Natural-key ids are UUIDv5 with the user id as namespace.
+    Profile:
+      description: Table `profiles`. Its id is the user id, and it cannot be deleted.
+      type: object
+      required: [id, updated_at, nickname, age_band, role, xp, level, created_at]
+      properties:
+        id: { $ref: "#/components/schemas/Id" }
+        updated_at: { $ref: "#/components/schemas/Timestamp" }
+        nickname: { $ref: "#/components/schemas/Nickname" }
+        age_band: { $ref: "#/components/schemas/AgeBand" }
+        stage: { allOf: [{ $ref: "#/components/schemas/Stage" }], nullable: true }
+        stage_assessed_at: { allOf: [{ $ref: "#/components/schemas/Timestamp" }], nullable: true }
+        reminder_time: { allOf: [{ $ref: "#/components/schemas/ReminderTime" }], nullable: true }
+        role: { allOf: [{ $ref: "#/components/schemas/Role" }], readOnly: true }
+        xp: { type: integer, readOnly: true }
+        level: { type: integer, readOnly: true }
+        created_at: { allOf: [{ $ref: "#/components/schemas/Timestamp" }], readOnly: true }
+    Worry:
+      description: Table `worries`.
+      type: object
+      required: [id, updated_at, title, tags, intensity, avatar, status]
+      properties:
+        id: { $ref: "#/components/schemas/Id" }
+        updated_at: { $ref: "#/components/schemas/Timestamp" }
+        title: { $ref: "#/components/schemas/WorryTitle" }
+        tags: { type: array, minItems: 1, maxItems: 7, items: { $ref: "#/components/schemas/FeelingTag" } }
+        intensity: { $ref: "#/components/schemas/Intensity" }
+        notes: { $ref: "#/components/schemas/WorryNotes" }
+        avatar: { $ref: "#/components/schemas/Avatar" }
+        status: { $ref: "#/components/schemas/WorryStatus" }
+        created_at: { $ref: "#/components/schemas/Timestamp" }
+    WorryRating:
+      description: Table `worry_ratings`. Deleted with its worry.
+      type: object
+      required: [id, updated_at, worry_id, intensity, at]
+      properties:
+        id: { $ref: "#/components/schemas/Id" }
+        updated_at: { $ref: "#/components/schemas/Timestamp" }
+        worry_id: { $ref: "#/components/schemas/Id" }
+        intensity: { $ref: "#/components/schemas/Intensity" }
+        at: { $ref: "#/components/schemas/Timestamp" }
+    MoodEntry:
+      description: >-
+        Table `mood_entries`. Natural key `mood_entries:<logged_for>`. `logged_for` is the local date of `updated_at` or
+        one of the 7 days before it.
+      type: object
+      required: [id, updated_at, mood, logged_for]
+      properties:
+        id: { $ref: "#/components/schemas/Id" }
+        updated_at: { $ref: "#/components/schemas/Timestamp" }
+        mood: { $ref: "#/components/schemas/Mood" }
+        emotions: { $ref: "#/components/schemas/Emotions" }
+        note: { $ref: "#/components/schemas/MoodNote" }
+        worry_id: { allOf: [{ $ref: "#/components/schemas/Id" }], nullable: true }
+        logged_for: { $ref: "#/components/schemas/LocalDate" }
+        created_at: { $ref: "#/components/schemas/Timestamp" }
+    Goal:
+      description: Table `goals`.
+      type: object
+      required: [id, updated_at, title, area, target_per_week, status]
+      properties:
+        id: { $ref: "#/components/schemas/Id" }
+        updated_at: { $ref: "#/components/schemas/Timestamp" }
+        title: { $ref: "#/components/schemas/GoalTitle" }
+        area: { $ref: "#/components/schemas/Area" }
+        target_per_week: { $ref: "#/components/schemas/TargetPerWeek" }
+        end_date: { allOf: [{ $ref: "#/components/schemas/LocalDate" }], nullable: true }
+        status: { $ref: "#/components/schemas/GoalStatus" }
+        created_at: { $ref: "#/components/schemas/Timestamp" }
+    GoalCheck:
+      description: Table `goal_checks`. Natural key `goal_checks:<goal_id>:<day>`. Deleted with its goal.
+      type: object
+      required: [id, updated_at, goal_id, day]
+      properties:
+        id: { $ref: "#/components/schemas/Id" }
+        updated_at: { $ref: "#/components/schemas/Timestamp" }
+        goal_id: { $ref: "#/components/schemas/Id" }
+        day: { $ref: "#/components/schemas/LocalDate" }
+    Quest:
+      description: Table `quests`. Natural key `quests:<day>:<slot_index>`.
+      type: object
+      required: [id, updated_at, day, slot_index, template_id, status, xp]
+      properties:
+        id: { $ref: "#/components/schemas/Id" }
+        updated_at: { $ref: "#/components/schemas/Timestamp" }
+        day: { $ref: "#/components/schemas/LocalDate" }
+        slot_index: { $ref: "#/components/schemas/QuestSlotIndex" }
+        template_id: { $ref: "#/components/schemas/Id" }
+        status: { $ref: "#/components/schemas/QuestStatus" }
+        xp: { $ref: "#/components/schemas/QuestXp" }
+    JournalEntry:
+      description: Table `journal_entries`.
+      type: object
+      required: [id, updated_at, body]
+      properties:
+        id: { $ref: "#/components/schemas/Id" }
+        updated_at: { $ref: "#/components/schemas/Timestamp" }
+        prompt: { $ref: "#/components/schemas/JournalPrompt" }
+        body: { $ref: "#/components/schemas/JournalBody" }
+        created_at: { $ref: "#/components/schemas/Timestamp" }
+    Favourite:
+      description: Table `favourites`. Natural key `favourites:<item_id>`.
+      type: object
+      required: [id, updated_at, item_id]
+      properties:
+        id: { $ref: "#/components/schemas/Id" }
+        updated_at: { $ref: "#/components/schemas/Timestamp" }
+        item_id: { $ref: "#/components/schemas/Id" }
+    StrategyRating:
+      description: Table `strategy_ratings`. Unlinked when its worry is deleted.
+      type: object
+      required: [id, updated_at, item_id, is_helpful, rated_at]
+      properties:
+        id: { $ref: "#/components/schemas/Id" }
+        updated_at: { $ref: "#/components/schemas/Timestamp" }
+        item_id: { $ref: "#/components/schemas/Id" }
+        worry_id: { allOf: [{ $ref: "#/components/schemas/Id" }], nullable: true }
+        is_helpful: { type: boolean }
+        rated_at: { $ref: "#/components/schemas/Timestamp" }
+    SafetyPlan:
+      description: Table `safety_plans`. Natural key `safety_plans`.
+      type: object
+      required: [id, updated_at]
+      properties:
+        id: { $ref: "#/components/schemas/Id" }
+        updated_at: { $ref: "#/components/schemas/Timestamp" }
+        warning_signs: { $ref: "#/components/schemas/SafetyPlanLines" }
+        coping_steps: { $ref: "#/components/schemas/SafetyPlanLines" }
+        people_and_places: { $ref: "#/components/schemas/SafetyPlanLines" }
+        safer_space: { $ref: "#/components/schemas/SafetyPlanLines" }
+        reasons: { $ref: "#/components/schemas/SafetyPlanLines" }
+        contacts: { $ref: "#/components/schemas/Contacts" }
+    Row:
+      x-go-type: map[string]any
+      anyOf:
+        - $ref: "#/components/schemas/Profile"
+        - $ref: "#/components/schemas/Worry"
+        - $ref: "#/components/schemas/WorryRating"
+        - $ref: "#/components/schemas/MoodEntry"
+        - $ref: "#/components/schemas/Goal"
+        - $ref: "#/components/schemas/GoalCheck"
+        - $ref: "#/components/schemas/Quest"
+        - $ref: "#/components/schemas/JournalEntry"
+        - $ref: "#/components/schemas/Favourite"
+        - $ref: "#/components/schemas/StrategyRating"
+        - $ref: "#/components/schemas/SafetyPlan"
+    RowPage:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: "#/components/schemas/Row" } }
+        next_cursor: { type: string, nullable: true }
+
+    # Sync
+    TableName:
+      type: string
+      enum:
+        [
+          profiles,
+          worries,
+          worry_ratings,
+          mood_entries,
+          goals,
+          goal_checks,
+          quests,
+          journal_entries,
+          favourites,
+          strategy_ratings,
+          safety_plans,
+        ]
+    Payload:
+      description: Free-form, so that one invalid op cannot fail a request. The table's row schema is applied to each op.
+      x-go-type: json.RawMessage
+    SyncOp:
+      type: object
+      required: [id, table, op, payload]
+      properties:
+        id: { type: string, minLength: 1, maxLength: 128, description: Opaque. A replayed id returns its first result. }
+        table: { allOf: [{ $ref: "#/components/schemas/TableName" }], x-go-type: string }
+        op:
+          type: string
+          enum: [insert, update, delete]
+          description: "`insert` and `update` both write the whole row. The payload of `delete` is `id` and `updated_at`."
+        payload: { $ref: "#/components/schemas/Payload" }
+        queued_at: { description: When the device queued the op. The server ignores it. }
+    SyncRequest:
+      type: object
+      properties:
+        sync_cursor: { type: string, nullable: true, description: Opaque; null on the first sync. }
+        ops:
+          {
+            type: array,
+            maxItems: 200,
+            items: { $ref: "#/components/schemas/SyncOp" },
+            x-go-type-skip-optional-pointer: true,
+          }
+    OpStatus: { type: string, enum: [applied, superseded, rejected] }
+    OpResult:
+      type: object
+      required: [id, status, error]
+      properties:
+        id: { type: string }
+        status: { $ref: "#/components/schemas/OpStatus" }
+        error: { allOf: [{ $ref: "#/components/schemas/Error" }], nullable: true }
+    Change:
+      type: object
+      required: [table, id, row]
+      properties:
+        table: { $ref: "#/components/schemas/TableName" }
+        id: { $ref: "#/components/schemas/Id" }
+        row:
+          {
+            allOf: [{ $ref: "#/components/schemas/Row" }],
+            nullable: true,
+            description: Null if the row is deleted or was never stored.,
+          }
+    SyncResponse:
+      type: object
+      required: [results, changes, sync_cursor, has_more, server_time, is_reset]
+      properties:
+        results: { type: array, items: { $ref: "#/components/schemas/OpResult" } }
+        changes:
+          description: The rows changed since the cursor, and the current row or null for every op sent. Each appears once.
+          type: array
+          maxItems: 500
+          items: { $ref: "#/components/schemas/Change" }
+        sync_cursor: { type: string }
+        has_more: { type: boolean }
+        server_time: { $ref: "#/components/schemas/Timestamp" }
+        is_reset:
+          type: boolean
+          description: >-
+            The request's cursor is from before a database restore. `changes` starts from the beginning, and the device
+            must queue all its rows again with their original `updated_at`.
+
+    # Accounts
+    RegisterRequest:
+      type: object
+      required: [nickname, age_band, email]
+      properties:
+        nickname: { $ref: "#/components/schemas/Nickname" }
+        age_band: { $ref: "#/components/schemas/AgeBand" }
+        email: { $ref: "#/components/schemas/Email" }
+    CodeRequest:
+      type: object
+      required: [email]
+      properties:
+        email: { $ref: "#/components/schemas/Email" }
+    LoginRequest:
+      description: Holds either `code` or `password`.
+      type: object
+      required: [email]
+      properties:
+        email: { $ref: "#/components/schemas/Email" }
+        code: { type: string, pattern: "^[0-9]{6}$" }
+        password: { type: string }
+        idempotency_key: { type: string, maxLength: 128 }
+    LoginResponse:
+      type: object
+      required: [token, revocation_token, profile]
+      properties:
+        token: { type: string }
+        revocation_token: { type: string }
+        profile: { $ref: "#/components/schemas/Profile" }
+    Email: { type: string, maxLength: 254, description: Trimmed and case-insensitive. }
