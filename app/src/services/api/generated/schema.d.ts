@@ -1,0 +1,783 @@
+// Generated from server/openapi.yaml by `npm run generate`. Do not edit.
+
+export interface paths {
+    "/healthz": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Reports that the process is running. */
+        get: operations["getHealth"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/readyz": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Reports whether the instance can serve; 503 if the database is unreachable. */
+        get: operations["getReadiness"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/register": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Starts a sign-up and e-mails a code. */
+        post: operations["register"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/code": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** E-mails a sign-in code. */
+        post: operations["requestCode"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/login": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Exchanges a code or a password for a session. */
+        post: operations["login"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/logout": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Revokes the session that the bearer `token` or `revocation_token` names. */
+        post: operations["logout"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/sync": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Applies queued ops in order and returns the rows changed since the cursor.
+         * @description An invalid op is `rejected` in `results` and never fails the request. More than 200 ops is 400 `too_many_ops`. A counsellor gets 403.
+         */
+        post: operations["sync"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/{collection}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                /** @description The table name, with hyphens for underscores. */
+                collection: components["parameters"]["Collection"];
+            };
+            cookie?: never;
+        };
+        /** Lists the member's rows in id order. */
+        get: operations["listRows"];
+        put?: never;
+        /**
+         * Writes a row, as a `/sync` op does.
+         * @description `id` and `updated_at` may be omitted; the server then supplies them. A write that loses to a newer one is 409.
+         */
+        post: operations["createRow"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/{collection}/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                /** @description The table name, with hyphens for underscores. */
+                collection: components["parameters"]["Collection"];
+                id: components["schemas"]["Id"];
+            };
+            cookie?: never;
+        };
+        /** Returns one row. Another member's row is 404. */
+        get: operations["getRow"];
+        /**
+         * Replaces an existing row.
+         * @description `id` and `updated_at` may be omitted. A write that loses to a newer one is 409.
+         */
+        put: operations["replaceRow"];
+        post?: never;
+        /** Deletes a row, as a `/sync` op does. */
+        delete: operations["deleteRow"];
+        options?: never;
+        head?: never;
+        /** Changes the given fields of an existing row. */
+        patch: operations["updateRow"];
+        trace?: never;
+    };
+}
+export type webhooks = Record<string, never>;
+export interface components {
+    schemas: {
+        /** @enum {string} */
+        ErrorCode: "invalid_request" | "too_many_ops" | "unauthorized" | "account_deleted" | "invalid_credentials" | "forbidden" | "not_found" | "method_not_allowed" | "conflict" | "body_too_large" | "validation_failed" | "date_in_future" | "date_too_old" | "row_limit_reached" | "rate_limited" | "internal_error" | "unavailable";
+        Error: {
+            code: components["schemas"]["ErrorCode"];
+            /** @description For developers. The app chooses its own words from `code`. */
+            message: string;
+            field?: string;
+        };
+        ErrorResponse: {
+            error: components["schemas"]["Error"];
+        };
+        Health: {
+            status: string;
+        };
+        /** @enum {string} */
+        Role: "member" | "counsellor";
+        /** @enum {string} */
+        AgeBand: "12-14" | "15-17" | "18-25";
+        /** @enum {string} */
+        Stage: "precontemplation" | "contemplation" | "preparation" | "action" | "maintenance";
+        /** @enum {string} */
+        FeelingTag: "anxiety" | "sadness" | "overwhelm" | "anger" | "loneliness" | "stress" | "other";
+        /** @enum {string} */
+        Area: "sleep" | "stress" | "habits" | "social" | "movement" | "other";
+        /** @enum {string} */
+        WorryStatus: "active" | "resolved";
+        /** @enum {string} */
+        GoalStatus: "active" | "done" | "archived";
+        /** @enum {string} */
+        QuestStatus: "open" | "done" | "skipped";
+        /** @enum {string} */
+        AvatarShape: "blob" | "cloud" | "spiky" | "drop" | "ghost" | "block" | "horned" | "fuzzy";
+        /** @enum {string} */
+        AvatarColour: "apricot" | "lilac" | "sky" | "lime" | "rose" | "mint" | "sun" | "slate";
+        /** @enum {string} */
+        AvatarEyes: "wide" | "tired" | "angry" | "calm" | "dots" | "teary";
+        /** @enum {string} */
+        AvatarMouth: "wavy" | "frown" | "flat" | "open" | "smile" | "gritted";
+        /** Format: uuid */
+        Id: string;
+        /**
+         * Format: date-time
+         * @description RFC 3339, kept to the millisecond. A device sends its own UTC offset; the server returns UTC.
+         */
+        Timestamp: string;
+        /**
+         * Format: date
+         * @description A local calendar date, never converted between zones.
+         */
+        LocalDate: string;
+        ReminderTime: string;
+        Nickname: string;
+        WorryTitle: string;
+        WorryNotes: string | null;
+        Intensity: number;
+        Mood: number;
+        Emotion: string;
+        /** @default [] */
+        Emotions: components["schemas"]["Emotion"][];
+        MoodNote: string | null;
+        GoalTitle: string;
+        TargetPerWeek: number;
+        QuestSlotIndex: number;
+        QuestXp: number;
+        JournalPrompt: string | null;
+        JournalBody: string;
+        SafetyPlanLine: string;
+        /** @default [] */
+        SafetyPlanLines: components["schemas"]["SafetyPlanLine"][];
+        ContactName: string;
+        ContactPhone: string;
+        Contact: {
+            name: components["schemas"]["ContactName"];
+            phone: components["schemas"]["ContactPhone"];
+        };
+        /** @default [] */
+        Contacts: components["schemas"]["Contact"][];
+        Avatar: {
+            shape: components["schemas"]["AvatarShape"];
+            colour: components["schemas"]["AvatarColour"];
+            eyes: components["schemas"]["AvatarEyes"];
+            mouth: components["schemas"]["AvatarMouth"];
+        };
+        /** @description Table `profiles`. Its id is the user id, and it cannot be deleted. */
+        Profile: {
+            id: components["schemas"]["Id"];
+            updated_at: components["schemas"]["Timestamp"];
+            nickname: components["schemas"]["Nickname"];
+            age_band: components["schemas"]["AgeBand"];
+            stage?: components["schemas"]["Stage"] | null;
+            stage_assessed_at?: components["schemas"]["Timestamp"] | null;
+            reminder_time?: components["schemas"]["ReminderTime"] | null;
+            readonly role: components["schemas"]["Role"];
+            readonly xp: number;
+            readonly level: number;
+            readonly created_at: components["schemas"]["Timestamp"];
+        };
+        /** @description Table `worries`. */
+        Worry: {
+            id: components["schemas"]["Id"];
+            updated_at: components["schemas"]["Timestamp"];
+            title: components["schemas"]["WorryTitle"];
+            tags: components["schemas"]["FeelingTag"][];
+            intensity: components["schemas"]["Intensity"];
+            notes?: components["schemas"]["WorryNotes"];
+            avatar: components["schemas"]["Avatar"];
+            status: components["schemas"]["WorryStatus"];
+            created_at?: components["schemas"]["Timestamp"];
+        };
+        /** @description Table `worry_ratings`. Deleted with its worry. */
+        WorryRating: {
+            id: components["schemas"]["Id"];
+            updated_at: components["schemas"]["Timestamp"];
+            worry_id: components["schemas"]["Id"];
+            intensity: components["schemas"]["Intensity"];
+            at: components["schemas"]["Timestamp"];
+        };
+        /** @description Table `mood_entries`. Natural key `mood_entries:<logged_for>`. `logged_for` is the local date of `updated_at` or one of the 7 days before it. */
+        MoodEntry: {
+            id: components["schemas"]["Id"];
+            updated_at: components["schemas"]["Timestamp"];
+            mood: components["schemas"]["Mood"];
+            emotions?: components["schemas"]["Emotions"];
+            note?: components["schemas"]["MoodNote"];
+            worry_id?: components["schemas"]["Id"] | null;
+            logged_for: components["schemas"]["LocalDate"];
+            created_at?: components["schemas"]["Timestamp"];
+        };
+        /** @description Table `goals`. */
+        Goal: {
+            id: components["schemas"]["Id"];
+            updated_at: components["schemas"]["Timestamp"];
+            title: components["schemas"]["GoalTitle"];
+            area: components["schemas"]["Area"];
+            target_per_week: components["schemas"]["TargetPerWeek"];
+            end_date?: components["schemas"]["LocalDate"] | null;
+            status: components["schemas"]["GoalStatus"];
+            created_at?: components["schemas"]["Timestamp"];
+        };
+        /** @description Table `goal_checks`. Natural key `goal_checks:<goal_id>:<day>`. Deleted with its goal. */
+        GoalCheck: {
+            id: components["schemas"]["Id"];
+            updated_at: components["schemas"]["Timestamp"];
+            goal_id: components["schemas"]["Id"];
+            day: components["schemas"]["LocalDate"];
+        };
+        /** @description Table `quests`. Natural key `quests:<day>:<slot_index>`. */
+        Quest: {
+            id: components["schemas"]["Id"];
+            updated_at: components["schemas"]["Timestamp"];
+            day: components["schemas"]["LocalDate"];
+            slot_index: components["schemas"]["QuestSlotIndex"];
+            template_id: components["schemas"]["Id"];
+            status: components["schemas"]["QuestStatus"];
+            xp: components["schemas"]["QuestXp"];
+        };
+        /** @description Table `journal_entries`. */
+        JournalEntry: {
+            id: components["schemas"]["Id"];
+            updated_at: components["schemas"]["Timestamp"];
+            prompt?: components["schemas"]["JournalPrompt"];
+            body: components["schemas"]["JournalBody"];
+            created_at?: components["schemas"]["Timestamp"];
+        };
+        /** @description Table `favourites`. Natural key `favourites:<item_id>`. */
+        Favourite: {
+            id: components["schemas"]["Id"];
+            updated_at: components["schemas"]["Timestamp"];
+            item_id: components["schemas"]["Id"];
+        };
+        /** @description Table `strategy_ratings`. Unlinked when its worry is deleted. */
+        StrategyRating: {
+            id: components["schemas"]["Id"];
+            updated_at: components["schemas"]["Timestamp"];
+            item_id: components["schemas"]["Id"];
+            worry_id?: components["schemas"]["Id"] | null;
+            is_helpful: boolean;
+            rated_at: components["schemas"]["Timestamp"];
+        };
+        /** @description Table `safety_plans`. Natural key `safety_plans`. */
+        SafetyPlan: {
+            id: components["schemas"]["Id"];
+            updated_at: components["schemas"]["Timestamp"];
+            warning_signs?: components["schemas"]["SafetyPlanLines"];
+            coping_steps?: components["schemas"]["SafetyPlanLines"];
+            people_and_places?: components["schemas"]["SafetyPlanLines"];
+            safer_space?: components["schemas"]["SafetyPlanLines"];
+            reasons?: components["schemas"]["SafetyPlanLines"];
+            contacts?: components["schemas"]["Contacts"];
+        };
+        Row: components["schemas"]["Profile"] | components["schemas"]["Worry"] | components["schemas"]["WorryRating"] | components["schemas"]["MoodEntry"] | components["schemas"]["Goal"] | components["schemas"]["GoalCheck"] | components["schemas"]["Quest"] | components["schemas"]["JournalEntry"] | components["schemas"]["Favourite"] | components["schemas"]["StrategyRating"] | components["schemas"]["SafetyPlan"];
+        RowPage: {
+            items: components["schemas"]["Row"][];
+            next_cursor: string | null;
+        };
+        /** @enum {string} */
+        TableName: "profiles" | "worries" | "worry_ratings" | "mood_entries" | "goals" | "goal_checks" | "quests" | "journal_entries" | "favourites" | "strategy_ratings" | "safety_plans";
+        /** @description Free-form, so that one invalid op cannot fail a request. The table's row schema is applied to each op. */
+        Payload: unknown;
+        SyncOp: {
+            /** @description Opaque. A replayed id returns its first result. */
+            id: string;
+            table: components["schemas"]["TableName"];
+            /**
+             * @description `insert` and `update` both write the whole row. The payload of `delete` is `id` and `updated_at`.
+             * @enum {string}
+             */
+            op: "insert" | "update" | "delete";
+            payload: components["schemas"]["Payload"];
+            /** @description When the device queued the op. The server ignores it. */
+            queued_at?: unknown;
+        };
+        SyncRequest: {
+            /** @description Opaque; null on the first sync. */
+            sync_cursor?: string | null;
+            ops?: components["schemas"]["SyncOp"][];
+        };
+        /** @enum {string} */
+        OpStatus: "applied" | "superseded" | "rejected";
+        OpResult: {
+            id: string;
+            status: components["schemas"]["OpStatus"];
+            error: components["schemas"]["Error"] | null;
+        };
+        Change: {
+            table: components["schemas"]["TableName"];
+            id: components["schemas"]["Id"];
+            /** @description Null if the row is deleted or was never stored. */
+            row: components["schemas"]["Row"] | null;
+        };
+        SyncResponse: {
+            results: components["schemas"]["OpResult"][];
+            /** @description The rows changed since the cursor, and the current row or null for every op sent. Each appears once. */
+            changes: components["schemas"]["Change"][];
+            sync_cursor: string;
+            has_more: boolean;
+            server_time: components["schemas"]["Timestamp"];
+            /** @description The request's cursor is from before a database restore. `changes` starts from the beginning, and the device must queue all its rows again with their original `updated_at`. */
+            is_reset: boolean;
+        };
+        RegisterRequest: {
+            nickname: components["schemas"]["Nickname"];
+            age_band: components["schemas"]["AgeBand"];
+            email: components["schemas"]["Email"];
+        };
+        CodeRequest: {
+            email: components["schemas"]["Email"];
+        };
+        /** @description Holds either `code` or `password`. */
+        LoginRequest: {
+            email: components["schemas"]["Email"];
+            code?: string;
+            password?: string;
+            idempotency_key?: string;
+        };
+        LoginResponse: {
+            token: string;
+            revocation_token: string;
+            profile: components["schemas"]["Profile"];
+        };
+        /** @description Trimmed and case-insensitive. */
+        Email: string;
+    };
+    responses: {
+        /** @description A failure. */
+        Error: {
+            headers: {
+                [name: string]: unknown;
+            };
+            content: {
+                "application/json": components["schemas"]["ErrorResponse"];
+            };
+        };
+    };
+    parameters: {
+        /** @description The table name, with hyphens for underscores. */
+        Collection: "profiles" | "worries" | "worry-ratings" | "mood-entries" | "goals" | "goal-checks" | "quests" | "journal-entries" | "favourites" | "strategy-ratings" | "safety-plans";
+    };
+    requestBodies: never;
+    headers: never;
+    pathItems: never;
+}
+export type $defs = Record<string, never>;
+export interface operations {
+    getHealth: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The process is running. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Health"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    getReadiness: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The instance can serve. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Health"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    register: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["RegisterRequest"];
+            };
+        };
+        responses: {
+            /** @description Accepted, whether or not the address already has an account. */
+            202: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    requestCode: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CodeRequest"];
+            };
+        };
+        responses: {
+            /** @description Accepted, whether or not the address has an account. */
+            202: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    login: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["LoginRequest"];
+            };
+        };
+        responses: {
+            /** @description The session. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["LoginResponse"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    logout: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The session is revoked. */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    sync: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["SyncRequest"];
+            };
+        };
+        responses: {
+            /** @description One result for each op, and a page of changes. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SyncResponse"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    listRows: {
+        parameters: {
+            query?: {
+                cursor?: string;
+                limit?: number;
+            };
+            header?: never;
+            path: {
+                /** @description The table name, with hyphens for underscores. */
+                collection: components["parameters"]["Collection"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description A page of rows. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["RowPage"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    createRow: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                /** @description The table name, with hyphens for underscores. */
+                collection: components["parameters"]["Collection"];
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["Row"];
+            };
+        };
+        responses: {
+            /** @description The stored row. */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Row"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    getRow: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                /** @description The table name, with hyphens for underscores. */
+                collection: components["parameters"]["Collection"];
+                id: components["schemas"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The row. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Row"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    replaceRow: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                /** @description The table name, with hyphens for underscores. */
+                collection: components["parameters"]["Collection"];
+                id: components["schemas"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["Row"];
+            };
+        };
+        responses: {
+            /** @description The stored row. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Row"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    deleteRow: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                /** @description The table name, with hyphens for underscores. */
+                collection: components["parameters"]["Collection"];
+                id: components["schemas"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The row is deleted. */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    updateRow: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                /** @description The table name, with hyphens for underscores. */
+                collection: components["parameters"]["Collection"];
+                id: components["schemas"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["Payload"];
+            };
+        };
+        responses: {
+            /** @description The stored row. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Row"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+}
