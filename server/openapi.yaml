@@ -107,6 +107,34 @@ paths:
           description: The session is revoked.
         default: { $ref: "#/components/responses/Error" }
 
+  # Chat
+  /service:
+    get:
+      operationId: getService
+      tags: [raw]
+      summary: Describes the counselling service, its opening hours and the current wait.
+      description: Needs no token. A token that is sent must be valid; a counsellor's adds the counsellor-only fields.
+      security: [{}, { bearerAuth: [] }]
+      responses:
+        "200":
+          description: The service.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/Service" }
+        default: { $ref: "#/components/responses/Error" }
+  /chat/socket:
+    get:
+      operationId: openChatSocket
+      tags: [raw]
+      summary: Opens a WebSocket that takes `ChatClientEvent` and sends `ChatServerEvent` text frames.
+      description: >-
+        A browser, which cannot set the Authorization header, offers the subprotocols `bearer` and the token.
+        docs/chat.md describes the protocol.
+      responses:
+        "101":
+          description: The socket is open.
+        default: { $ref: "#/components/responses/Error" }
+
   # Synced tables
   /sync:
     post:
@@ -626,3 +654,295 @@ components:
         revocation_token: { type: string }
         profile: { $ref: "#/components/schemas/Profile" }
     Email: { type: string, maxLength: 254, description: Trimmed and case-insensitive. }
+
+    # Chat
+    Service:
+      type: object
+      required:
+        [
+          name,
+          phone_number,
+          time_zone,
+          minimum_age,
+          confidentiality_limits,
+          transcript_retention_days,
+          is_open,
+          opening_intervals,
+          is_counsellor_available,
+          wait_estimate_s,
+          server_time,
+        ]
+      properties:
+        name: { type: string }
+        phone_number: { type: string }
+        time_zone: { type: string }
+        minimum_age: { type: integer }
+        confidentiality_limits: { type: string }
+        transcript_retention_days: { type: integer }
+        is_open: { type: boolean }
+        opening_intervals: { type: array, items: { $ref: "#/components/schemas/OpeningInterval" } }
+        is_counsellor_available: { type: boolean }
+        wait_estimate_s: { $ref: "#/components/schemas/WaitEstimate" }
+        server_time: { $ref: "#/components/schemas/Timestamp" }
+        escalation_steps: { type: array, items: { type: string }, description: For counsellors only. }
+        saved_replies:
+          { type: array, items: { $ref: "#/components/schemas/SavedReply" }, description: For counsellors only. }
+    OpeningInterval:
+      description: One of the current and next 31 days' open periods, in order. Adjacent periods are merged.
+      type: object
+      required: [opens_at, closes_at]
+      properties:
+        opens_at: { $ref: "#/components/schemas/Timestamp" }
+        closes_at: { $ref: "#/components/schemas/Timestamp" }
+    SavedReply:
+      type: object
+      required: [title, body]
+      properties:
+        title: { type: string }
+        body: { type: string }
+    WaitEstimate: { type: integer, nullable: true, description: Seconds. Null when no counsellor is available. }
+    ChatState: { type: string, enum: [waiting, active, closed] }
+    ChatReturnReason: { type: string, enum: [counsellor_disconnected, handed_back] }
+    ChatCloseReason: { type: string, enum: [member_ended, counsellor_closed, member_away, account_deleted] }
+    ChatBody: { type: string, minLength: 1, maxLength: 2000 }
+    ChatCloseNote: { type: string, maxLength: 2000, nullable: true }
+    ChatClientId: { type: string, pattern: "^[ -~]{1,64}$" }
+    ChatErrorCode:
+      type: string
+      enum:
+        - invalid_event
+        - forbidden
+        - not_found
+        - not_assigned
+        - already_taken
+        - at_capacity
+        - session_closed
+        - note_required
+        - service_closed
+        - rate_limited
+    ExportedChat:
+      type: object
+      required: [id, state, risk_flag, opened_at, closed_at, messages]
+      properties:
+        id: { $ref: "#/components/schemas/Id" }
+        state: { $ref: "#/components/schemas/ChatState" }
+        risk_flag: { type: boolean }
+        opened_at: { $ref: "#/components/schemas/Timestamp" }
+        closed_at: { allOf: [$ref: "#/components/schemas/Timestamp"], nullable: true }
+        messages: { type: array, items: { $ref: "#/components/schemas/ExportedChatMessage" } }
+    ExportedChatMessage:
+      type: object
+      required: [sender_role, body, sent_at]
+      properties:
+        sender_role: { $ref: "#/components/schemas/Role" }
+        body: { $ref: "#/components/schemas/ChatBody" }
+        sent_at: { $ref: "#/components/schemas/Timestamp" }
+
+    # Chat events from the client
+    ChatClientEvent:
+      oneOf:
+        - $ref: "#/components/schemas/ChatStartEvent"
+        - $ref: "#/components/schemas/ChatEndEvent"
+        - $ref: "#/components/schemas/ChatSendMessageEvent"
+        - $ref: "#/components/schemas/ChatResumeEvent"
+        - $ref: "#/components/schemas/ChatAvailabilityEvent"
+        - $ref: "#/components/schemas/ChatAcceptEvent"
+        - $ref: "#/components/schemas/ChatRiskFlagEvent"
+        - $ref: "#/components/schemas/ChatRequeueEvent"
+        - $ref: "#/components/schemas/ChatCloseEvent"
+        - $ref: "#/components/schemas/ChatTypingEvent"
+        - $ref: "#/components/schemas/ChatHeartbeatEvent"
+    ChatStartEvent:
+      type: object
+      required: [type]
+      properties:
+        type: { type: string, enum: [start] }
+    ChatEndEvent:
+      type: object
+      required: [type, session_id]
+      properties:
+        type: { type: string, enum: [end] }
+        session_id: { $ref: "#/components/schemas/Id" }
+    ChatSendMessageEvent:
+      type: object
+      required: [type, session_id, client_id, body]
+      properties:
+        type: { type: string, enum: [message] }
+        session_id: { $ref: "#/components/schemas/Id" }
+        client_id: { $ref: "#/components/schemas/ChatClientId" }
+        body: { $ref: "#/components/schemas/ChatBody" }
+    ChatResumeEvent:
+      type: object
+      required: [type, session_id, last_sequence]
+      properties:
+        type: { type: string, enum: [resume] }
+        session_id: { $ref: "#/components/schemas/Id" }
+        last_sequence: { type: integer, format: int32, minimum: 0 }
+    ChatAvailabilityEvent:
+      type: object
+      required: [type, is_available]
+      properties:
+        type: { type: string, enum: [availability] }
+        is_available: { type: boolean }
+    ChatAcceptEvent:
+      type: object
+      required: [type, session_id]
+      properties:
+        type: { type: string, enum: [accept] }
+        session_id: { $ref: "#/components/schemas/Id" }
+    ChatRiskFlagEvent:
+      type: object
+      required: [type, session_id, risk_flag]
+      properties:
+        type: { type: string, enum: [risk_flag] }
+        session_id: { $ref: "#/components/schemas/Id" }
+        risk_flag: { type: boolean }
+    ChatRequeueEvent:
+      type: object
+      required: [type, session_id]
+      properties:
+        type: { type: string, enum: [requeue] }
+        session_id: { $ref: "#/components/schemas/Id" }
+    ChatCloseEvent:
+      type: object
+      required: [type, session_id]
+      properties:
+        type: { type: string, enum: [close] }
+        session_id: { $ref: "#/components/schemas/Id" }
+        note: { $ref: "#/components/schemas/ChatCloseNote" }
+
+    # Chat events in both directions
+    ChatTypingEvent:
+      type: object
+      required: [type, session_id]
+      properties:
+        type: { type: string, enum: [typing] }
+        session_id: { $ref: "#/components/schemas/Id" }
+    ChatHeartbeatEvent:
+      type: object
+      required: [type]
+      properties:
+        type: { type: string, enum: [heartbeat] }
+
+    # Chat events from the server
+    ChatServerEvent:
+      oneOf:
+        - $ref: "#/components/schemas/ChatReadyEvent"
+        - $ref: "#/components/schemas/ChatSessionEvent"
+        - $ref: "#/components/schemas/ChatQueuedEvent"
+        - $ref: "#/components/schemas/ChatAcceptedEvent"
+        - $ref: "#/components/schemas/ChatMessageEvent"
+        - $ref: "#/components/schemas/ChatReturnedToWaitingEvent"
+        - $ref: "#/components/schemas/ChatClosedEvent"
+        - $ref: "#/components/schemas/ChatQueueEvent"
+        - $ref: "#/components/schemas/ChatErrorEvent"
+        - $ref: "#/components/schemas/ChatTypingEvent"
+        - $ref: "#/components/schemas/ChatHeartbeatEvent"
+    ChatReadyEvent:
+      type: object
+      required: [type, session_ids, server_time]
+      properties:
+        type: { type: string, enum: [ready] }
+        session_ids: { type: array, items: { $ref: "#/components/schemas/Id" } }
+        server_time: { $ref: "#/components/schemas/Timestamp" }
+    ChatSessionEvent:
+      type: object
+      required:
+        [
+          type,
+          session_id,
+          state,
+          risk_flag,
+          is_member_present,
+          member_nickname,
+          member_age_band,
+          counsellor_nickname,
+          opened_at,
+          return_reason,
+          close_reason,
+          needs_close_note,
+        ]
+      properties:
+        type: { type: string, enum: [session] }
+        session_id: { $ref: "#/components/schemas/Id" }
+        state: { $ref: "#/components/schemas/ChatState" }
+        risk_flag: { type: boolean }
+        is_member_present: { type: boolean }
+        member_nickname: { allOf: [$ref: "#/components/schemas/Nickname"], nullable: true }
+        member_age_band: { allOf: [$ref: "#/components/schemas/AgeBand"], nullable: true }
+        counsellor_nickname: { allOf: [$ref: "#/components/schemas/Nickname"], nullable: true }
+        opened_at: { $ref: "#/components/schemas/Timestamp" }
+        return_reason: { allOf: [$ref: "#/components/schemas/ChatReturnReason"], nullable: true }
+        close_reason: { allOf: [$ref: "#/components/schemas/ChatCloseReason"], nullable: true }
+        needs_close_note: { type: boolean }
+    ChatQueuedEvent:
+      type: object
+      required: [type, session_id, position, wait_estimate_s, is_open]
+      properties:
+        type: { type: string, enum: [queued] }
+        session_id: { $ref: "#/components/schemas/Id" }
+        position: { type: integer, minimum: 1 }
+        wait_estimate_s: { $ref: "#/components/schemas/WaitEstimate" }
+        is_open: { type: boolean }
+    ChatAcceptedEvent:
+      type: object
+      required: [type, session_id, counsellor_nickname]
+      properties:
+        type: { type: string, enum: [accepted] }
+        session_id: { $ref: "#/components/schemas/Id" }
+        counsellor_nickname: { $ref: "#/components/schemas/Nickname" }
+    ChatMessageEvent:
+      type: object
+      required: [type, session_id, sequence, sender_role, client_id, body, sent_at]
+      properties:
+        type: { type: string, enum: [message] }
+        session_id: { $ref: "#/components/schemas/Id" }
+        sequence: { type: integer, format: int32, minimum: 1 }
+        sender_role: { $ref: "#/components/schemas/Role" }
+        client_id: { $ref: "#/components/schemas/ChatClientId" }
+        body: { $ref: "#/components/schemas/ChatBody" }
+        sent_at: { $ref: "#/components/schemas/Timestamp" }
+    ChatReturnedToWaitingEvent:
+      type: object
+      required: [type, session_id, reason]
+      properties:
+        type: { type: string, enum: [returned_to_waiting] }
+        session_id: { $ref: "#/components/schemas/Id" }
+        reason: { $ref: "#/components/schemas/ChatReturnReason" }
+    ChatClosedEvent:
+      type: object
+      required: [type, session_id, reason]
+      properties:
+        type: { type: string, enum: [closed] }
+        session_id: { $ref: "#/components/schemas/Id" }
+        reason: { $ref: "#/components/schemas/ChatCloseReason" }
+    ChatQueueEvent:
+      type: object
+      required: [type, is_available, items]
+      properties:
+        type: { type: string, enum: [queue] }
+        is_available: { type: boolean }
+        items: { type: array, items: { $ref: "#/components/schemas/ChatQueueItem" } }
+    ChatErrorEvent:
+      type: object
+      required: [type, code, message]
+      properties:
+        type: { type: string, enum: [error] }
+        code: { $ref: "#/components/schemas/ChatErrorCode" }
+        message: { type: string, description: For developers. }
+        event_type: { type: string }
+        session_id: { $ref: "#/components/schemas/Id" }
+        client_id: { $ref: "#/components/schemas/ChatClientId" }
+        field: { type: string }
+        retry_after_s: { type: integer }
+    ChatQueueItem:
+      type: object
+      required: [session_id, state, member_nickname, member_age_band, opened_at, risk_flag, is_member_present]
+      properties:
+        session_id: { $ref: "#/components/schemas/Id" }
+        state: { $ref: "#/components/schemas/ChatState" }
+        member_nickname: { allOf: [$ref: "#/components/schemas/Nickname"], nullable: true }
+        member_age_band: { allOf: [$ref: "#/components/schemas/AgeBand"], nullable: true }
+        opened_at: { $ref: "#/components/schemas/Timestamp" }
+        risk_flag: { type: boolean }
+        is_member_present: { type: boolean }
