@@ -624,6 +624,147 @@ components:
             The request's cursor is from before a database restore. `changes` starts from the beginning, and the device
             must queue all its rows again with their original `updated_at`.
 
+    # Library
+    ContentType: { type: string, enum: [article, video, podcast, story, quiz, app_suggestion, strategy] }
+    Topic:
+      type: string
+      enum:
+        - anxiety
+        - low_mood
+        - overwhelm
+        - anger
+        - loneliness
+        - sleep
+        - school
+        - friends
+        - family
+        - safety_at_home
+        - bullying
+        - online_life
+        - body_image
+        - identity
+        - grief
+        - work_money
+        - getting_help
+    StrategyIcon:
+      type: string
+      enum:
+        - wind
+        - eye
+        - list-checks
+        - footprints
+        - heart
+        - users
+        - moon
+        - pencil
+        - sun
+        - brain
+        - hand
+        - snowflake
+        - music
+        - message-circle
+        - compass
+        - clock
+    Activity:
+      type: string
+      enum:
+        - breathing
+        - mindfulness
+        - grounding
+        - thought_check
+        - journal
+        - mood_check_in
+        - library
+        - new_worry
+        - safety_plan
+        - goals
+    ContentItem:
+      type: object
+      description: In a list, only strategies have `body_md`, and no item has `captions`, `questions` or `results`.
+      required: [id, slug, version, type, title, summary, topic, tags, stages, age_bands, duration_s]
+      properties:
+        id: { $ref: "#/components/schemas/Id" }
+        slug: { type: string }
+        version: { type: string, description: A hash that changes whenever the item or its media changes. }
+        type: { $ref: "#/components/schemas/ContentType" }
+        title: { type: string }
+        summary: { type: string }
+        topic: { type: array, items: { $ref: "#/components/schemas/Topic" } }
+        tags: { type: array, items: { $ref: "#/components/schemas/FeelingTag" } }
+        stages: { type: array, items: { $ref: "#/components/schemas/Stage" } }
+        age_bands: { type: array, items: { $ref: "#/components/schemas/AgeBand" } }
+        duration_s: { type: integer }
+        content_note: { type: string }
+        reviewed_by: { type: string }
+        reviewed_on: { $ref: "#/components/schemas/LocalDate" }
+        body_md: { type: string, description: Markdown; the transcript of a podcast or video. }
+        icon: { $ref: "#/components/schemas/StrategyIcon" }
+        steps: { type: array, items: { $ref: "#/components/schemas/StrategyStep" } }
+        media_url: { type: string, description: A path relative to the API's base URL. }
+        media_size_bytes: { type: integer, format: int64 }
+        captions: { type: array, items: { $ref: "#/components/schemas/Caption" } }
+        url: { type: string, description: The https address of a suggested app. }
+        questions: { type: array, items: { $ref: "#/components/schemas/QuizQuestion" } }
+        results:
+          type: array
+          description: In ascending order of `min_score`. The last one that the total score reaches applies.
+          items: { $ref: "#/components/schemas/QuizResult" }
+    StrategyStep:
+      type: object
+      required: [text]
+      properties:
+        text: { type: string }
+        duration_s: { type: integer }
+    Caption:
+      type: object
+      required: [start_s, end_s, text]
+      properties:
+        start_s: { type: number, format: double }
+        end_s: { type: number, format: double }
+        text: { type: string }
+    QuizQuestion:
+      type: object
+      required: [text, options]
+      properties:
+        text: { type: string }
+        options: { type: array, items: { $ref: "#/components/schemas/QuizOption" } }
+    QuizOption:
+      type: object
+      required: [text, score]
+      properties:
+        text: { type: string }
+        score: { type: integer }
+    QuizResult:
+      type: object
+      required: [min_score, title, text, next_item_id]
+      properties:
+        min_score: { type: integer }
+        title: { type: string }
+        text: { type: string }
+        next_item_id: { $ref: "#/components/schemas/Id" }
+    ContentItemList:
+      type: object
+      required: [version, items]
+      properties:
+        version: { type: string }
+        items: { type: array, items: { $ref: "#/components/schemas/ContentItem" } }
+    QuestTemplate:
+      type: object
+      required: [id, title, stage, area, xp]
+      properties:
+        id: { $ref: "#/components/schemas/Id" }
+        title: { type: string }
+        stage: { $ref: "#/components/schemas/Stage" }
+        area: { $ref: "#/components/schemas/Area" }
+        xp: { $ref: "#/components/schemas/QuestXp" }
+        activity: { $ref: "#/components/schemas/Activity" }
+    QuestTemplateList:
+      type: object
+      required: [version, items]
+      properties:
+        version: { type: string }
+        items: { type: array, items: { $ref: "#/components/schemas/QuestTemplate" } }
+
     # Accounts
     RegisterRequest:
       type: object
