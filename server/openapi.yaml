@@ -278,6 +278,7 @@ components:
 
   responses:
     Error:
+      x-go-name: Failure
       description: A failure.
       content:
         application/json:

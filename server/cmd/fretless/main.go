@@ -1,0 +1,55 @@
+// Command fretless runs the Fretless server and its operator tasks.
+package main
+
+import (
+	"context"
+	"fmt"
+	"os"
+	"os/signal"
+	"syscall"
+	_ "time/tzdata" // The host may have no time zone database.
+
+	"github.com/spf13/cobra"
+
+	"fretless/internal/postgres"
+	"fretless/internal/service"
+)
+
+func main() {
+	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	// After the first signal, a second one ends the process without draining.
+	context.AfterFunc(ctx, stop)
+	if err := newRootCommand(os.Getenv).ExecuteContext(ctx); err != nil {
+		fmt.Fprintln(os.Stderr, "fretless:", err)
+		os.Exit(1)
+	}
+}
+
+func newRootCommand(environment service.Environment) *cobra.Command {
+	root := &cobra.Command{
+		Use:               "fretless",
+		Short:             "The Fretless server. Settings come from environment variables.",
+		SilenceErrors:     true,
+		SilenceUsage:      true,
+		CompletionOptions: cobra.CompletionOptions{DisableDefaultCmd: true},
+	}
+	root.AddCommand(
+		newMigrateCommand(environment),
+		newServeCommand(environment),
+	)
+	return root
+}
+
+// withDatabase runs work on a connection pool for DATABASE_URL.
+func withDatabase(ctx context.Context, environment service.Environment, work func(*postgres.DB) error) error {
+	var databaseURL string
+	if err := service.ReadRequired(environment, "DATABASE_URL", &databaseURL, service.ParseString); err != nil {
+		return err
+	}
+	db, err := postgres.Open(ctx, databaseURL)
+	if err != nil {
+		return err
+	}
+	defer db.Close()
+	return work(db)
+}

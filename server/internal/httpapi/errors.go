@@ -1,0 +1,75 @@
+package httpapi
+
+import (
+	"encoding/json"
+	"errors"
+	"net/http"
+
+	"fretless/internal/api"
+	"fretless/internal/apperror"
+)
+
+var statusByErrorCode = map[api.ErrorCode]int{
+	api.ErrorCodeInvalidRequest:     http.StatusBadRequest,
+	api.ErrorCodeTooManyOps:         http.StatusBadRequest,
+	api.ErrorCodeUnauthorized:       http.StatusUnauthorized,
+	api.ErrorCodeAccountDeleted:     http.StatusUnauthorized,
+	api.ErrorCodeInvalidCredentials: http.StatusUnauthorized,
+	api.ErrorCodeForbidden:          http.StatusForbidden,
+	api.ErrorCodeNotFound:           http.StatusNotFound,
+	api.ErrorCodeMethodNotAllowed:   http.StatusMethodNotAllowed,
+	api.ErrorCodeConflict:           http.StatusConflict,
+	api.ErrorCodeBodyTooLarge:       http.StatusRequestEntityTooLarge,
+	api.ErrorCodeRateLimited:        http.StatusTooManyRequests,
+	api.ErrorCodeInternalError:      http.StatusInternalServerError,
+	api.ErrorCodeUnavailable:        http.StatusServiceUnavailable,
+}
+
+var errBodyTooLarge = apperror.New(api.ErrorCodeBodyTooLarge, "the request body exceeds 2 MB")
+
+// writeError answers with err's code. It logs an uncoded error and hides it from the client.
+func (h *Handlers) writeError(w http.ResponseWriter, r *http.Request, err error) {
+	coded := apperror.From(err)
+	isClientGone := r.Context().Err() != nil
+	if coded.Code == api.ErrorCodeInternalError && !isClientGone {
+		h.Logger.ErrorContext(r.Context(), "request failed", "route", getRoutePattern(r), "error", apperror.Redact(err))
+	}
+	status, ok := statusByErrorCode[coded.Code]
+	if !ok {
+		// Every other code is a kind of validation failure.
+		status = http.StatusUnprocessableEntity
+	}
+	writeJSON(w, status, api.ErrorResponse{Error: coded.ToAPI()})
+}
+
+// writeRequestError answers a request that could not be decoded. A decoder's message can quote the input, so only
+// the field name is passed on.
+func (h *Handlers) writeRequestError(w http.ResponseWriter, r *http.Request, err error) {
+	h.writeError(w, r, convertRequestError(err))
+}
+
+func convertRequestError(err error) *apperror.Error {
+	if _, ok := errors.AsType[*http.MaxBytesError](err); ok {
+		return errBodyTooLarge
+	}
+	coded := apperror.New(api.ErrorCodeInvalidRequest, "the request is malformed")
+	if typeError, ok := errors.AsType[*json.UnmarshalTypeError](err); ok {
+		coded.Field = typeError.Field
+	}
+	if parameterError, ok := errors.AsType[*api.InvalidParamFormatError](err); ok {
+		coded.Field = parameterError.ParamName
+	}
+	return coded
+}
+
+// refuse returns a handler that always answers with err.
+func (h *Handlers) refuse(err error) http.HandlerFunc {
+	return func(w http.ResponseWriter, r *http.Request) { h.writeError(w, r, err) }
+}
+
+func writeJSON(w http.ResponseWriter, status int, body any) {
+	w.Header().Set("Content-Type", "application/json")
+	w.WriteHeader(status)
+	// A write fails only when the client has gone, and then nobody is left to tell.
+	_ = json.NewEncoder(w).Encode(body)
+}

@@ -1,0 +1,39 @@
+// Package httpapi translates between HTTP and the feature packages. Each feature's handlers are in its own file.
+package httpapi
+
+import (
+	"log/slog"
+	"net/http"
+
+	"github.com/go-chi/chi/v5"
+	"github.com/jonboulle/clockwork"
+
+	"fretless/internal/api"
+	"fretless/internal/apperror"
+	"fretless/internal/postgres"
+)
+
+// Handlers holds the handlers' dependencies and implements api.StrictServerInterface.
+type Handlers struct {
+	DB     *postgres.DB
+	Clock  clockwork.Clock
+	Logger *slog.Logger
+	// TrustedProxies lists the CIDR prefixes whose X-Forwarded-For header is believed.
+	TrustedProxies []string
+	AllowedOrigins []string
+}
+
+// NewRouter returns the handler for every route.
+func NewRouter(h *Handlers) http.Handler {
+	router := chi.NewRouter()
+	router.Use(h.logRequests, h.recoverPanics, setSecurityHeaders, h.allowOrigins, h.resolveClientIP, h.limitBody)
+	router.NotFound(h.refuse(apperror.New(api.ErrorCodeNotFound, "no such route")))
+	router.MethodNotAllowed(h.refuse(apperror.New(api.ErrorCodeMethodNotAllowed, "the route does not allow this method")))
+
+	strictHandler := api.NewStrictHandlerWithOptions(h, nil, api.StrictHTTPServerOptions{
+		RequestErrorHandlerFunc:  h.writeRequestError,
+		ResponseErrorHandlerFunc: h.writeError,
+	})
+	api.HandlerWithOptions(strictHandler, api.ChiServerOptions{BaseRouter: router, ErrorHandlerFunc: h.writeRequestError})
+	return router
+}

@@ -1,0 +1,80 @@
+// Package service wires the features into one running instance. The command and the black-box tests share it.
+package service
+
+import (
+	"context"
+	"errors"
+	"log/slog"
+	"net"
+	"net/http"
+	"time"
+
+	"github.com/jonboulle/clockwork"
+	"golang.org/x/sync/errgroup"
+
+	"fretless/internal/httpapi"
+	"fretless/internal/postgres"
+)
+
+const (
+	readHeaderTimeout = 10 * time.Second
+	// readTimeout allows for a full sync request on a weak connection.
+	readTimeout  = 2 * time.Minute
+	idleTimeout  = 2 * time.Minute
+	drainTimeout = 20 * time.Second
+)
+
+// Service is one server instance.
+type Service struct {
+	handler http.Handler
+	logger  *slog.Logger
+	// workers run beside the HTTP server. Each blocks until its context is cancelled, drains, and returns nil.
+	workers []func(context.Context) error
+}
+
+// New builds the features on db.
+func New(ctx context.Context, config Config, db *postgres.DB, clock clockwork.Clock, logger *slog.Logger) (*Service, error) {
+	if err := db.CheckMigrations(ctx); err != nil {
+		return nil, err
+	}
+	handlers := &httpapi.Handlers{
+		DB:             db,
+		Clock:          clock,
+		Logger:         logger,
+		TrustedProxies: config.TrustedProxies,
+		AllowedOrigins: config.AllowedOrigins,
+	}
+	return &Service{handler: httpapi.NewRouter(handlers), logger: logger}, nil
+}
+
+// Serve handles requests on listener until ctx is cancelled or a worker fails, then drains requests and workers.
+func (s *Service) Serve(ctx context.Context, listener net.Listener) error {
+	server := &http.Server{
+		Handler:           s.handler,
+		ReadHeaderTimeout: readHeaderTimeout,
+		ReadTimeout:       readTimeout,
+		IdleTimeout:       idleTimeout,
+		ErrorLog:          slog.NewLogLogger(s.logger.Handler(), slog.LevelWarn),
+	}
+	group, ctx := errgroup.WithContext(ctx)
+	for _, worker := range s.workers {
+		group.Go(func() error { return worker(ctx) })
+	}
+	group.Go(func() error {
+		if err := server.Serve(listener); !errors.Is(err, http.ErrServerClosed) {
+			return err
+		}
+		return nil
+	})
+	group.Go(func() error {
+		<-ctx.Done()
+		drainContext, cancel := context.WithTimeout(context.WithoutCancel(ctx), drainTimeout)
+		defer cancel()
+		if err := server.Shutdown(drainContext); err != nil {
+			s.logger.Warn("closing connections that outlasted the drain timeout", "error", err)
+			return server.Close()
+		}
+		return nil
+	})
+	return group.Wait()
+}

@@ -1,0 +1,3 @@
+module fretless/tools
+
+go 1.26.8
