@@ -13,6 +13,7 @@ security:
 tags:
   - name: health
   - name: auth
+  - name: content
   - name: sync
   - name: rows
     description: One REST resource for each synced table. Members only; a counsellor gets 403.
@@ -135,6 +136,73 @@ paths:
           description: The socket is open.
         default: { $ref: "#/components/responses/Error" }
 
+  # Library
+  /content-items:
+    get:
+      operationId: listContentItems
+      tags: [content]
+      summary: Lists a summary of every library item, with strategies whole.
+      parameters:
+        - $ref: "#/components/parameters/KnownVersion"
+      responses:
+        "200":
+          description: The whole list, unpaged.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/ContentItemList" }
+        "204":
+          description: The list still has `known_version`.
+        default: { $ref: "#/components/responses/Error" }
+  /content-items/{id}:
+    get:
+      operationId: getContentItem
+      tags: [content]
+      summary: Returns a whole library item; 404 once it is withdrawn.
+      parameters:
+        - { name: id, in: path, required: true, schema: { $ref: "#/components/schemas/Id" } }
+      responses:
+        "200":
+          description: The item.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/ContentItem" }
+        default: { $ref: "#/components/responses/Error" }
+  /quest-templates:
+    get:
+      operationId: listQuestTemplates
+      tags: [content]
+      summary: Lists the quest templates of every stage.
+      parameters:
+        - $ref: "#/components/parameters/KnownVersion"
+      responses:
+        "200":
+          description: The whole list, unpaged.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/QuestTemplateList" }
+        "204":
+          description: The list still has `known_version`.
+        default: { $ref: "#/components/responses/Error" }
+  /media/{name}:
+    get:
+      operationId: getMedia
+      tags: [content, raw]
+      summary: Serves the file of an item's `media_url` as immutable. Supports HEAD, `Range` and `If-None-Match`.
+      security: []
+      parameters:
+        - { name: name, in: path, required: true, schema: { type: string } }
+      responses:
+        "200":
+          description: The file.
+          content:
+            audio/mp4: {}
+            video/mp4: {}
+        "206":
+          description: The requested range.
+        "304":
+          description: The ETag matches.
+        default: { $ref: "#/components/responses/Error" }
+
   # Synced tables
   /sync:
     post:
@@ -254,6 +322,11 @@ components:
     bearerAuth: { type: http, scheme: bearer, bearerFormat: JWT }
 
   parameters:
+    KnownVersion:
+      name: known_version
+      in: query
+      description: The `version` of the list that the client has cached.
+      schema: { type: string }
     Collection:
       name: collection
       in: path

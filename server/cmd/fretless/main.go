@@ -34,6 +34,7 @@ func newRootCommand(environment service.Environment) *cobra.Command {
 		CompletionOptions: cobra.CompletionOptions{DisableDefaultCmd: true},
 	}
 	root.AddCommand(
+		newContentCommand(environment),
 		newMigrateCommand(environment),
 		newServeCommand(environment),
 	)

@@ -10,14 +10,16 @@ import (
 
 	"fretless/internal/api"
 	"fretless/internal/apperror"
+	"fretless/internal/content"
 	"fretless/internal/postgres"
 )
 
 // Handlers holds the handlers' dependencies and implements api.StrictServerInterface.
 type Handlers struct {
-	DB     *postgres.DB
-	Clock  clockwork.Clock
-	Logger *slog.Logger
+	DB      *postgres.DB
+	Clock   clockwork.Clock
+	Logger  *slog.Logger
+	Content *content.Service
 	// TrustedProxies lists the CIDR prefixes whose X-Forwarded-For header is believed.
 	TrustedProxies []string
 	AllowedOrigins []string
@@ -35,5 +37,7 @@ func NewRouter(h *Handlers) http.Handler {
 		ResponseErrorHandlerFunc: h.writeError,
 	})
 	api.HandlerWithOptions(strictHandler, api.ChiServerOptions{BaseRouter: router, ErrorHandlerFunc: h.writeRequestError})
+	router.Get("/media/{name}", h.serveMedia)
+	router.Head("/media/{name}", h.serveMedia)
 	return router
 }

@@ -16,6 +16,7 @@ type Config struct {
 	DatabaseURL    string
 	HTTPAddress    string
 	Keyring        *keyring.Keyring
+	MediaDirectory string
 	TrustedProxies []string
 	AllowedOrigins []string
 }
@@ -30,6 +31,7 @@ func LoadConfig(environment Environment) (Config, error) {
 		ReadRequired(environment, "DATABASE_URL", &config.DatabaseURL, ParseString),
 		ReadRequired(environment, "HTTP_ADDRESS", &config.HTTPAddress, parseAddress),
 		ReadRequired(environment, "ENCRYPTION_KEYS", &config.Keyring, keyring.Parse),
+		ReadRequired(environment, "MEDIA_DIRECTORY", &config.MediaDirectory, ParseString),
 		readList(environment, "TRUSTED_PROXIES", &config.TrustedProxies, parsePrefix),
 		readList(environment, "ALLOWED_ORIGINS", &config.AllowedOrigins, parseOrigin),
 	)

@@ -12,6 +12,7 @@ import (
 	"github.com/jonboulle/clockwork"
 	"golang.org/x/sync/errgroup"
 
+	"fretless/internal/content"
 	"fretless/internal/httpapi"
 	"fretless/internal/postgres"
 )
@@ -41,6 +42,7 @@ func New(ctx context.Context, config Config, db *postgres.DB, clock clockwork.Cl
 		DB:             db,
 		Clock:          clock,
 		Logger:         logger,
+		Content:        content.NewService(db, config.MediaDirectory),
 		TrustedProxies: config.TrustedProxies,
 		AllowedOrigins: config.AllowedOrigins,
 	}
