@@ -29,4 +29,4 @@ function renderInboxPage(messages) {
 </html>`;
 }
 
-module.exports = { renderInboxPage };
+module.exports = { escapeHtml, renderInboxPage };

@@ -1,0 +1,34 @@
+const { resolveFromRoot } = require("../../dev/stack/paths");
+const { SetupError } = require("../../dev/stack/SetupError");
+
+const OUTPUT_DIRECTORY = resolveFromRoot("build/screenshots");
+
+const VIEWPORTS = {
+  390: { width: 390, height: 844 },
+  320: { width: 320, height: 568 },
+  tablet: { width: 1024, height: 768 },
+  tall: { width: 390, height: 1700 },
+};
+
+const VARIANTS = Object.entries(VIEWPORTS).flatMap(([size, viewport]) =>
+  ["light", "dark"].map((colorScheme) => ({ name: `${colorScheme}-${size}`, colorScheme, size, viewport })),
+);
+
+/**
+ * Returns the variants that a comma-separated `selector` names: whole names, colour schemes or sizes.
+ * The tall size, which shows scrolled content, is included only when it is named.
+ */
+function selectVariants(selector) {
+  const terms = (selector || "light,dark").split(",").map((term) => term.trim().toLowerCase());
+  const isMatch = ({ name, colorScheme, size }, term) =>
+    term === name || term === size || (term === colorScheme && size !== "tall");
+  const unknownTerm = terms.find((term) => !VARIANTS.some((variant) => isMatch(variant, term)));
+  if (unknownTerm !== undefined) {
+    throw new SetupError(
+      `Unknown variant "${unknownTerm}". Use light, dark, ${Object.keys(VIEWPORTS).join(", ")} or a pair such as dark-320.`,
+    );
+  }
+  return VARIANTS.filter((variant) => terms.some((term) => isMatch(variant, term)));
+}
+
+module.exports = { OUTPUT_DIRECTORY, selectVariants };

@@ -1,0 +1,34 @@
+import { expect } from "@playwright/test";
+
+/** Metro compiles the bundle on the first request when the tests use `npm run dev`. */
+const LOAD_TIMEOUT_MS = 80_000;
+
+/** Appends to `problems` each uncaught error, and each request to a host other than the preview and the API. */
+export function recordProblems(context, { apiUrl, previewUrl }, problems) {
+  const ownHosts = [apiUrl, previewUrl].map((url) => new URL(url).host);
+  const checkUrl = (url) => {
+    const { host } = new URL(url);
+    if (host && !ownHosts.includes(host)) problems.push(`Request to another host: ${url}`);
+  };
+  context.on("request", (request) => checkUrl(request.url()));
+  context.on("page", (page) => page.on("websocket", (socket) => checkUrl(socket.url())));
+  context.on("weberror", (webError) => problems.push(`Page error: ${webError.error().stack ?? webError.error()}`));
+}
+
+/** Loads the app in `context` and returns its page once it has rendered. */
+export async function launchApp(context, backend) {
+  await context.addInitScript((apiUrl) => (window.fretlessApiUrl = apiUrl), backend.apiUrl);
+  const page = await context.newPage();
+  await page.goto(backend.previewUrl, { timeout: LOAD_TIMEOUT_MS });
+  await expect(page.locator("#root"), "the app renders").toHaveText(/\S/);
+  return page;
+}
+
+/** Turns airplane mode on or off. The app's own files stay available, as on a phone, so `page.reload()` restarts it. */
+export async function setOffline(page, isOffline) {
+  const context = page.context();
+  const appFiles = `${new URL(page.url()).origin}/**`;
+  if (isOffline) await context.route(appFiles, async (route) => route.fulfill({ response: await route.fetch() }));
+  await context.setOffline(isOffline);
+  if (!isOffline) await context.unroute(appFiles);
+}
