@@ -47,11 +47,11 @@ test("releasing one keep-awake lock leaves the other active", async () => {
 });
 
 test("openSocket sends the token in a header and not in the URL", () => {
-  const WebSocketMock = jest.spyOn(globalThis, "WebSocket").mockImplementation(() => ({}));
+  globalThis.WebSocket = jest.fn();
 
   openSocket("wss://api.example.org/chat/socket", "secret");
 
-  expect(WebSocketMock).toHaveBeenCalledWith("wss://api.example.org/chat/socket", undefined, {
+  expect(WebSocket).toHaveBeenCalledWith("wss://api.example.org/chat/socket", undefined, {
     headers: { Authorization: "Bearer secret" },
   });
 });
