@@ -28,11 +28,24 @@ test.each([true, false])(
   },
 );
 
-test.each([
-  [true, Platform.select({ ios: "enableAppSwitcherProtectionAsync", android: "preventScreenCaptureAsync" })],
-  [false, Platform.select({ ios: "disableAppSwitcherProtectionAsync", android: "allowScreenCaptureAsync" })],
-])("screenPrivacy.setEnabled(%s) calls %s", async (isEnabled, method) => {
-  await screenPrivacy.setEnabled(isEnabled);
+test("enabling screen privacy blurs the iOS snapshot or secures the Android window", async () => {
+  await screenPrivacy.setEnabled(true);
 
-  expect(ScreenCapture[method]).toHaveBeenCalledTimes(1);
+  expect(
+    Platform.select({
+      ios: ScreenCapture.enableAppSwitcherProtectionAsync,
+      android: ScreenCapture.preventScreenCaptureAsync,
+    }),
+  ).toHaveBeenCalledTimes(1);
+});
+
+test("disabling screen privacy reverses it", async () => {
+  await screenPrivacy.setEnabled(false);
+
+  expect(
+    Platform.select({
+      ios: ScreenCapture.disableAppSwitcherProtectionAsync,
+      android: ScreenCapture.allowScreenCaptureAsync,
+    }),
+  ).toHaveBeenCalledTimes(1);
 });
