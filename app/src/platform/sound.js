@@ -29,7 +29,10 @@ export function createSound() {
       player.loop = isLooping;
       player.volume = volume;
       const playing = createObservableValue(false);
-      const subscription = player.addListener("playbackStatusUpdate", (status) => playing.setValue(status.playing));
+      const subscription = player.addListener("playbackStatusUpdate", ({ isBuffering }) => {
+        // A player that buffers after a seek is not playing, but has not been paused either.
+        if (!isBuffering) playing.setValue(player.playing);
+      });
 
       return {
         play() {

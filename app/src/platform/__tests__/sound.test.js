@@ -8,6 +8,11 @@ jest.mock("expo-audio", () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync
 const ASSET_ID = 12;
 let player;
 
+function emitStatus(status) {
+  player.playing = status.playing;
+  player.emit("playbackStatusUpdate", status);
+}
+
 beforeEach(() => {
   jest.clearAllMocks();
   player = createMockPlayer();
@@ -42,9 +47,19 @@ test("reports an interruption to a track's subscriber", () => {
   const listener = jest.fn();
   createSound().createTrack(ASSET_ID).subscribe(listener);
 
-  [true, true, false].forEach((playing) => player.emit("playbackStatusUpdate", { playing }));
+  [true, true, false].forEach((playing) => emitStatus({ playing, isBuffering: false }));
 
   expect(listener.mock.calls).toEqual([[true], [false]]);
+});
+
+test("does not report buffering as an interruption", () => {
+  const listener = jest.fn();
+  createSound().createTrack(ASSET_ID).subscribe(listener);
+
+  emitStatus({ playing: true, isBuffering: false });
+  emitStatus({ playing: false, isBuffering: true });
+
+  expect(listener.mock.calls).toEqual([[true]]);
 });
 
 test("does not call a released player", () => {
