@@ -416,7 +416,7 @@ components:
     Timestamp:
       type: string
       format: date-time
-      description: RFC 3339, kept to the millisecond. A device sends its own UTC offset; the server returns UTC.
+      description: RFC 3339, kept to the millisecond. `updated_at` keeps the writer's UTC offset; others return in UTC.
     LocalDate: { type: string, format: date, description: "A local calendar date, never converted between zones." }
     ReminderTime: { type: string, pattern: "^([01][0-9]|2[0-3]):[0-5][0-9]$" }
     Nickname: { type: string, minLength: 1, maxLength: 30 }
@@ -463,7 +463,8 @@ components:
         mouth: { $ref: "#/components/schemas/AvatarMouth" }
 
     # Rows. In a write, unknown and read-only fields are ignored, an omitted nullable field is null, and an omitted
-    # `created_at` is `updated_at`. A response holds every field. Natural-key ids are UUIDv5 with the user id as namespace.
+    # `created_at` is `updated_at`. The first write fixes `created_at`. A response holds every field.
+    # Natural-key ids are UUIDv5 with the user id as namespace.
     Profile:
       description: Table `profiles`. Its id is the user id, and it cannot be deleted.
       type: object

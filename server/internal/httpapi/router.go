@@ -11,6 +11,7 @@ import (
 	"fretless/internal/api"
 	"fretless/internal/apperror"
 	"fretless/internal/content"
+	"fretless/internal/datasync"
 	"fretless/internal/postgres"
 )
 
@@ -20,6 +21,7 @@ type Handlers struct {
 	Clock   clockwork.Clock
 	Logger  *slog.Logger
 	Content *content.Service
+	Rows    *datasync.Service
 	// TrustedProxies lists the CIDR prefixes whose X-Forwarded-For header is believed.
 	TrustedProxies []string
 	AllowedOrigins []string
@@ -37,6 +39,7 @@ func NewRouter(h *Handlers) http.Handler {
 		ResponseErrorHandlerFunc: h.writeError,
 	})
 	api.HandlerWithOptions(strictHandler, api.ChiServerOptions{BaseRouter: router, ErrorHandlerFunc: h.writeRequestError})
+	h.mountRows(router)
 	router.Get("/media/{name}", h.serveMedia)
 	router.Head("/media/{name}", h.serveMedia)
 	return router

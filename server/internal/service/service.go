@@ -13,6 +13,7 @@ import (
 	"golang.org/x/sync/errgroup"
 
 	"fretless/internal/content"
+	"fretless/internal/datasync"
 	"fretless/internal/httpapi"
 	"fretless/internal/postgres"
 )
@@ -38,11 +39,16 @@ func New(ctx context.Context, config Config, db *postgres.DB, clock clockwork.Cl
 	if err := db.CheckMigrations(ctx); err != nil {
 		return nil, err
 	}
+	rows, err := datasync.NewService(db, config.Keyring, clock)
+	if err != nil {
+		return nil, err
+	}
 	handlers := &httpapi.Handlers{
 		DB:             db,
 		Clock:          clock,
 		Logger:         logger,
 		Content:        content.NewService(db, config.MediaDirectory),
+		Rows:           rows,
 		TrustedProxies: config.TrustedProxies,
 		AllowedOrigins: config.AllowedOrigins,
 	}
