@@ -2,6 +2,8 @@
 const path = require("node:path");
 const { chromium } = require("@playwright/test");
 
+const { getLaunchOptions } = require("../../e2e/support/chromium");
+
 const OUTPUT_DIRECTORY = path.join(__dirname, "../../app/assets/icons");
 const OUTLINE_COLOUR = "#134449";
 const POINT_COUNT = 10;
@@ -52,7 +54,7 @@ const ICONS = [
 ];
 
 async function drawIcons() {
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
+  const browser = await chromium.launch(getLaunchOptions());
   const page = await browser.newPage();
   for (const { name, pixelSize, viewBoxSize, markup } of ICONS) {
     const viewBox = [-viewBoxSize / 2, -viewBoxSize / 2, viewBoxSize, viewBoxSize].join(" ");
