@@ -9,6 +9,7 @@ import (
 	"strings"
 
 	"fretless/internal/keyring"
+	"fretless/internal/serviceconfig"
 )
 
 // Config holds the settings of `fretless serve`.
@@ -17,6 +18,7 @@ type Config struct {
 	HTTPAddress    string
 	Keyring        *keyring.Keyring
 	MediaDirectory string
+	Counselling    *serviceconfig.Config
 	TrustedProxies []string
 	AllowedOrigins []string
 }
@@ -32,6 +34,7 @@ func LoadConfig(environment Environment) (Config, error) {
 		ReadRequired(environment, "HTTP_ADDRESS", &config.HTTPAddress, parseAddress),
 		ReadRequired(environment, "ENCRYPTION_KEYS", &config.Keyring, keyring.Parse),
 		ReadRequired(environment, "MEDIA_DIRECTORY", &config.MediaDirectory, ParseString),
+		ReadRequired(environment, "SERVICE_CONFIG_PATH", &config.Counselling, serviceconfig.Load),
 		readList(environment, "TRUSTED_PROXIES", &config.TrustedProxies, parsePrefix),
 		readList(environment, "ALLOWED_ORIGINS", &config.AllowedOrigins, parseOrigin),
 	)

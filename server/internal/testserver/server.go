@@ -40,10 +40,11 @@ type Server struct {
 func Start(t testing.TB, overrides ...Settings) *Server {
 	t.Helper()
 	defaults := Settings{
-		"DATABASE_URL":    testdb.CreateURL(t),
-		"HTTP_ADDRESS":    "127.0.0.1:0",
-		"MEDIA_DIRECTORY": t.TempDir(),
-		"ENCRYPTION_KEYS": "dGVzdC1lbmNyeXB0aW9uLWtleS0wMTIzNDU2Nzg5YWI=",
+		"DATABASE_URL":        testdb.CreateURL(t),
+		"SERVICE_CONFIG_PATH": WriteServiceConfig(t, nil),
+		"HTTP_ADDRESS":        "127.0.0.1:0",
+		"MEDIA_DIRECTORY":     t.TempDir(),
+		"ENCRYPTION_KEYS":     "dGVzdC1lbmNyeXB0aW9uLWtleS0wMTIzNDU2Nzg5YWI=",
 	}
 	return start(t, clockwork.NewFakeClockAt(StartTime), defaults, overrides)
 }
