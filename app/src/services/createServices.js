@@ -1,3 +1,4 @@
+import { createContentService } from "./content/contentService";
 import { createDataServices } from "./createDataServices";
 
 /**
@@ -6,10 +7,19 @@ import { createDataServices } from "./createDataServices";
  */
 export function createServices({ platform, apiUrl, fetch, getDeviceTime }) {
   const dataServices = createDataServices({ platform, apiUrl, fetch, getDeviceTime });
-  const { auth } = dataServices;
+  const { api, auth, store, accountStorage } = dataServices;
 
   auth.addListener("wipe", () => platform.notifier.cancel());
   auth.addListener("wipe", () => platform.files.removeAll());
 
-  return { platform, ...dataServices };
+  const content = createContentService({ api, storage: accountStorage, store, platform });
+  auth.addListener("signIn", () => store.getProfile().role === "member" && content.enable());
+  auth.addListener("signOut", content.disable);
+
+  function stop() {
+    content.disable();
+    dataServices.stop();
+  }
+
+  return { platform, ...dataServices, content, stop };
 }

@@ -1,0 +1,11 @@
+const sum = (values) => values.reduce((total, value) => total + value, 0);
+
+/**
+ * Returns the total `score`, the `maxScore` and the `result` for that total.
+ * @param {number[]} optionIndexes the chosen option of each question
+ */
+export function scoreQuiz({ questions, results }, optionIndexes) {
+  const score = sum(questions.map(({ options }, questionIndex) => options[optionIndexes[questionIndex]].score));
+  const maxScore = sum(questions.map(({ options }) => Math.max(...options.map((option) => option.score))));
+  return { score, maxScore, result: results.findLast((result) => result.min_score <= score) };
+}

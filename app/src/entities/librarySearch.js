@@ -1,0 +1,81 @@
+import { getItemTopics } from "./libraryTopics";
+
+/** Words that would make a question such as "how do I get to sleep" match nothing, or everything. */
+const STOP_WORDS = new Set(
+  `a about am an and are at be can cant do dont feel feeling for get how i im in is it me my of on or so the to too
+  what when why with`.split(/\s+/),
+);
+
+const TITLE_SCORE = 4;
+const SUMMARY_SCORE = 2;
+const KEYWORD_SCORE = 1;
+
+/** Returns the words of `text` in lower case, without accents or apostrophes. */
+function splitWords(text) {
+  return text
+    .normalize("NFKD")
+    .replace(/[\u0300-\u036f'‘’]/g, "")
+    .toLowerCase()
+    .split(/[\s!-/:-@[-`{-~\u2010-\u2027]+/)
+    .filter(Boolean);
+}
+
+// Every word follows a space, so `includes(" " + term)` tests for a word that starts with the term.
+const joinWords = (...texts) => ` ${splitWords(texts.join(" ")).join(" ")}`;
+
+/** Returns the terms to look for, each with its leading space. A plural also finds its singular. */
+export function parseQuery(query) {
+  const words = splitWords(query);
+  const significantWords = words.filter((word) => !STOP_WORDS.has(word));
+  return (significantWords.length > 0 ? significantWords : words).map((word) => ` ${word.replace(/^(.{3,})s$/, "$1")}`);
+}
+
+/** Normalises each item's text once, so that a keystroke only compares strings. */
+export function createSearchIndex(items) {
+  const keywordsByTopic = new Map();
+  function getKeywords(topic) {
+    if (!keywordsByTopic.has(topic)) keywordsByTopic.set(topic, joinWords(topic.label, topic.keywords));
+    return keywordsByTopic.get(topic);
+  }
+  return items.map((item) => ({
+    item,
+    title: joinWords(item.title),
+    summary: joinWords(item.summary),
+    keywords: joinWords(item.type, ...item.tags) + getItemTopics(item).map(getKeywords).join(""),
+  }));
+}
+
+/** Returns how well an index `entry` matches one `term` of `parseQuery`; 0 if it does not. */
+export function scoreTerm(entry, term) {
+  return (
+    (entry.title.includes(term) ? TITLE_SCORE : 0) +
+    (entry.summary.includes(term) ? SUMMARY_SCORE : 0) +
+    (entry.keywords.includes(term) ? KEYWORD_SCORE : 0)
+  );
+}
+
+function scoreAllTerms(entry, terms) {
+  let totalScore = 0;
+  for (const term of terms) {
+    const score = scoreTerm(entry, term);
+    if (score === 0) return 0;
+    totalScore += score;
+  }
+  return totalScore;
+}
+
+/** Returns the values that score above 0, the highest first. */
+export function rankByScore(values, getScore) {
+  return values
+    .map((value) => ({ value, score: getScore(value) }))
+    .filter(({ score }) => score > 0)
+    .sort((first, second) => second.score - first.score)
+    .map(({ value }) => value);
+}
+
+/** Returns the items that match every term of `query`, the best first. A blank query matches every item. */
+export function searchItems(index, query) {
+  if (query.trim() === "") return index.map(({ item }) => item);
+  const terms = parseQuery(query);
+  return rankByScore(index, (entry) => scoreAllTerms(entry, terms)).map(({ item }) => item);
+}
