@@ -11,4 +11,4 @@ output-options:
   skip-prune: true
   name-normalizer: ToCamelCaseWithInitialisms
   # httpapi mounts these routes by hand.
-  exclude-tags: [rows, raw, auth]
+  exclude-tags: [rows, raw]

@@ -14,6 +14,8 @@ tags:
   - name: health
   - name: auth
   - name: content
+  - name: account
+    description: The signed-in user's e-mail address, password, two-step sign-in and devices.
   - name: sync
   - name: rows
     description: One REST resource for each synced table. Members only; a counsellor gets 403.
@@ -101,7 +103,7 @@ paths:
   /auth/logout:
     post:
       operationId: logout
-      tags: [auth]
+      tags: [auth, raw]
       summary: Revokes the session that the bearer `token` or `revocation_token` names.
       responses:
         "204":
@@ -202,6 +204,163 @@ paths:
         "304":
           description: The ETag matches.
         default: { $ref: "#/components/responses/Error" }
+  /account:
+    get:
+      operationId: getAccount
+      tags: [account]
+      summary: Returns the caller's sign-in settings.
+      responses:
+        "200":
+          description: The account.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/Account" }
+        default: { $ref: "#/components/responses/Error" }
+    delete:
+      operationId: deleteAccount
+      tags: [account]
+      summary: Ends any open chat and deletes every row of the account.
+      description: >-
+        Every token of the account then gets 401 `account_deleted`, a repeat of this request included. A counsellor
+        gets 403.
+      responses:
+        "204":
+          description: The account is deleted.
+        default: { $ref: "#/components/responses/Error" }
+  /account/code:
+    post:
+      operationId: requestConfirmationCode
+      tags: [account]
+      summary: E-mails the current address a code for `Confirmation.code`.
+      responses:
+        "202":
+          description: Accepted.
+        default: { $ref: "#/components/responses/Error" }
+  /account/password:
+    put:
+      operationId: setPassword
+      tags: [account]
+      summary: Sets the password. Changing an existing one ends the other sessions.
+      description: >-
+        A first password needs no `confirmation` within 30 minutes of this session entering a code.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/SetPasswordRequest" }
+      responses:
+        "204":
+          description: The password is set.
+        default: { $ref: "#/components/responses/Error" }
+  /account/email/code:
+    post:
+      operationId: requestNewEmailCode
+      tags: [account]
+      summary: E-mails the new address a code for `new_email_code`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/CodeRequest" }
+      responses:
+        "202":
+          description: Accepted, whether or not the address already has an account.
+        default: { $ref: "#/components/responses/Error" }
+  /account/email:
+    put:
+      operationId: changeEmail
+      tags: [account]
+      summary: Changes the e-mail address and ends the other sessions.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/ChangeEmailRequest" }
+      responses:
+        "204":
+          description: The address is changed.
+        default: { $ref: "#/components/responses/Error" }
+  /account/two-step:
+    put:
+      operationId: enableTwoStep
+      tags: [account]
+      summary: Turns two-step sign-in on, or replaces its recovery code, and ends the other sessions.
+      description: >-
+        Needs `password` and `code`; `recovery_code` is ignored. `code` is neither needed nor checked within
+        30 minutes of this session entering one. An account without a password gets 409 `conflict`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/Confirmation" }
+      responses:
+        "200":
+          description: The recovery code, which is shown only once.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/RecoveryCode" }
+        default: { $ref: "#/components/responses/Error" }
+  /account/two-step/disable:
+    post:
+      operationId: disableTwoStep
+      tags: [account]
+      summary: Turns two-step sign-in off.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/Confirmation" }
+      responses:
+        "204":
+          description: Two-step sign-in is off.
+        default: { $ref: "#/components/responses/Error" }
+  /account/devices:
+    get:
+      operationId: listDevices
+      tags: [account]
+      summary: Lists the signed-in sessions, newest first.
+      responses:
+        "200":
+          description: The sessions.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/DeviceList" }
+        default: { $ref: "#/components/responses/Error" }
+  /account/devices/{id}:
+    parameters:
+      - { name: id, in: path, required: true, schema: { $ref: "#/components/schemas/Id" } }
+    delete:
+      operationId: revokeDevice
+      tags: [account]
+      summary: Ends one of the caller's sessions.
+      responses:
+        "204":
+          description: The caller has no session with this id any more.
+        default: { $ref: "#/components/responses/Error" }
+  /export:
+    get:
+      operationId: exportAccount
+      tags: [raw]
+      summary: Returns everything stored about the member. A counsellor gets 403.
+      responses:
+        "200":
+          description: The export.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/Export" }
+        default: { $ref: "#/components/responses/Error" }
+  /delete-account:
+    get:
+      operationId: getDeletionPage
+      tags: [raw]
+      summary: Serves the web page that deletes an account by e-mailed code. Its forms post to paths below this one.
+      security: []
+      responses:
+        "200":
+          description: The page.
+          content:
+            text/html:
+              schema: { type: string }
 
   # Synced tables
   /sync:
@@ -366,7 +525,13 @@ components:
         - too_many_ops # 400
         - unauthorized # 401
         - account_deleted # 401
-        - invalid_credentials # 401
+        - invalid_credentials # 401: wrong e-mail address or password
+        - invalid_code # 401: wrong, expired or used
+        - invalid_recovery_code # 401
+        - password_required # 401: two-step sign-in; the code is right and stays valid
+        - code_required # 401: two-step sign-in; the password is right
+        - confirmation_required # 403: `field` names the missing `Confirmation` value
+        - confirmation_failed # 403: `field` names the wrong `Confirmation` value, or `new_email_code`
         - forbidden # 403
         - not_found # 404
         - method_not_allowed # 405
@@ -376,7 +541,9 @@ components:
         - date_in_future # 422
         - date_too_old # 422
         - row_limit_reached # 422
+        - below_minimum_age # 422: the whole age band is under the service's minimum age
         - rate_limited # 429
+        - too_many_attempts # 429: the address has used its wrong codes or passwords for the day
         - internal_error # 500
         - unavailable # 503
     Error:
@@ -854,13 +1021,16 @@ components:
       properties:
         email: { $ref: "#/components/schemas/Email" }
     LoginRequest:
-      description: Holds either `code` or `password`.
+      description: >-
+        Holds `code` or `password`. With two-step sign-in it holds both, or one of them and `recovery_code`.
       type: object
       required: [email]
       properties:
         email: { $ref: "#/components/schemas/Email" }
-        code: { type: string, pattern: "^[0-9]{6}$" }
+        code: { $ref: "#/components/schemas/OneTimeCode" }
         password: { type: string }
+        recovery_code: { type: string }
+        device_name: { type: string, nullable: true, description: Cut to 60 characters. }
         idempotency_key: { type: string, maxLength: 128 }
     LoginResponse:
       type: object
@@ -869,6 +1039,67 @@ components:
         token: { type: string }
         revocation_token: { type: string }
         profile: { $ref: "#/components/schemas/Profile" }
+    Account:
+      type: object
+      required: [email, has_password, is_two_step_enabled]
+      properties:
+        email: { $ref: "#/components/schemas/Email" }
+        has_password: { type: boolean }
+        is_two_step_enabled: { type: boolean }
+    Confirmation:
+      description: >-
+        Proof for a change to the account: `code`, from `POST /account/code`. With two-step sign-in, `code` and
+        `password`, or one of them and `recovery_code`. A refused request leaves a correct code valid.
+      type: object
+      properties:
+        code: { $ref: "#/components/schemas/OneTimeCode" }
+        password: { type: string, description: The current password. }
+        recovery_code: { type: string }
+    SetPasswordRequest:
+      type: object
+      required: [new_password]
+      properties:
+        new_password: { $ref: "#/components/schemas/NewPassword" }
+        confirmation: { $ref: "#/components/schemas/Confirmation" }
+    ChangeEmailRequest:
+      type: object
+      required: [new_email, new_email_code, confirmation]
+      properties:
+        new_email: { $ref: "#/components/schemas/Email" }
+        new_email_code: { $ref: "#/components/schemas/OneTimeCode" }
+        confirmation: { $ref: "#/components/schemas/Confirmation" }
+    RecoveryCode:
+      type: object
+      required: [recovery_code]
+      properties:
+        recovery_code:
+          type: string
+          description: Five groups of four characters. Letter case, spaces and hyphens are ignored on entry.
+    Device:
+      type: object
+      required: [id, name, is_current, created_at, last_used_at]
+      properties:
+        id: { $ref: "#/components/schemas/Id" }
+        name: { type: string, description: "`device_name` at login, or empty." }
+        is_current: { type: boolean }
+        created_at: { $ref: "#/components/schemas/Timestamp" }
+        last_used_at: { $ref: "#/components/schemas/Timestamp" }
+    DeviceList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: "#/components/schemas/Device" } }
+    Export:
+      description: Also holds one array for each synced table, under the table's name, and the member's chats.
+      type: object
+      required: [exported_at, account, devices]
+      additionalProperties: true
+      properties:
+        exported_at: { $ref: "#/components/schemas/Timestamp" }
+        account: { $ref: "#/components/schemas/Account" }
+        devices: { type: array, items: { $ref: "#/components/schemas/Device" } }
+    NewPassword: { type: string, minLength: 10, description: At most 72 bytes of UTF-8. Never trimmed. }
+    OneTimeCode: { type: string, description: Six digits. Spaces are ignored. }
     Email: { type: string, maxLength: 254, description: Trimmed and case-insensitive. }
 
     # Chat

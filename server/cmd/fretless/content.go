@@ -33,10 +33,7 @@ func newContentImportCommand(environment service.Environment) *cobra.Command {
 			if err := service.ReadRequired(environment, "MEDIA_DIRECTORY", &mediaDirectory, service.ParseString); err != nil {
 				return err
 			}
-			return withDatabase(ctx, environment, func(db *postgres.DB) error {
-				if err := db.CheckMigrations(ctx); err != nil {
-					return err
-				}
+			return withMigratedDatabase(ctx, environment, func(db *postgres.DB) error {
 				report, err := content.NewService(db, mediaDirectory).Import(ctx, os.DirFS(directory), isDryRun)
 				if err == nil {
 					printImportReport(command.OutOrStdout(), report, isDryRun)

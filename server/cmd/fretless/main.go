@@ -35,6 +35,7 @@ func newRootCommand(environment service.Environment) *cobra.Command {
 	}
 	root.AddCommand(
 		newContentCommand(environment),
+		newCounsellorCommand(environment),
 		newMigrateCommand(environment),
 		newServeCommand(environment),
 	)
@@ -53,4 +54,14 @@ func withDatabase(ctx context.Context, environment service.Environment, work fun
 	}
 	defer db.Close()
 	return work(db)
+}
+
+// withMigratedDatabase is withDatabase for a command that needs the current schema.
+func withMigratedDatabase(ctx context.Context, environment service.Environment, work func(*postgres.DB) error) error {
+	return withDatabase(ctx, environment, func(db *postgres.DB) error {
+		if err := db.CheckMigrations(ctx); err != nil {
+			return err
+		}
+		return work(db)
+	})
 }

@@ -8,20 +8,24 @@ import (
 	"github.com/go-chi/chi/v5"
 	"github.com/jonboulle/clockwork"
 
+	"fretless/internal/account"
 	"fretless/internal/api"
 	"fretless/internal/apperror"
 	"fretless/internal/content"
 	"fretless/internal/datasync"
 	"fretless/internal/postgres"
+	"fretless/internal/serviceconfig"
 )
 
 // Handlers holds the handlers' dependencies and implements api.StrictServerInterface.
 type Handlers struct {
-	DB      *postgres.DB
-	Clock   clockwork.Clock
-	Logger  *slog.Logger
-	Content *content.Service
-	Rows    *datasync.Service
+	DB            *postgres.DB
+	Clock         clockwork.Clock
+	Logger        *slog.Logger
+	Accounts      *account.Service
+	ServiceConfig *serviceconfig.Config
+	Content       *content.Service
+	Rows          *datasync.Service
 	// TrustedProxies lists the CIDR prefixes whose X-Forwarded-For header is believed.
 	TrustedProxies []string
 	AllowedOrigins []string
@@ -31,6 +35,7 @@ type Handlers struct {
 func NewRouter(h *Handlers) http.Handler {
 	router := chi.NewRouter()
 	router.Use(h.logRequests, h.recoverPanics, setSecurityHeaders, h.allowOrigins, h.resolveClientIP, h.limitBody)
+	router.Use(h.limitCredentialRequests)
 	router.NotFound(h.refuse(apperror.New(api.ErrorCodeNotFound, "no such route")))
 	router.MethodNotAllowed(h.refuse(apperror.New(api.ErrorCodeMethodNotAllowed, "the route does not allow this method")))
 
@@ -38,8 +43,13 @@ func NewRouter(h *Handlers) http.Handler {
 		RequestErrorHandlerFunc:  h.writeRequestError,
 		ResponseErrorHandlerFunc: h.writeError,
 	})
-	api.HandlerWithOptions(strictHandler, api.ChiServerOptions{BaseRouter: router, ErrorHandlerFunc: h.writeRequestError})
-	h.mountRows(router)
+	authenticated := router.With(h.authenticate)
+	api.HandlerWithOptions(strictHandler, api.ChiServerOptions{BaseRouter: authenticated, ErrorHandlerFunc: h.writeRequestError})
+	h.mountRows(authenticated)
+	authenticated.Get("/export", h.exportAccount)
+	router.Post("/auth/logout", h.logout)
+	router.Get(deletionPagePath, h.showDeletionPage)
+	router.Post(deletionPagePath, h.submitDeletionPage)
 	router.Get("/media/{name}", h.serveMedia)
 	router.Head("/media/{name}", h.serveMedia)
 	return router

@@ -22,7 +22,7 @@ func (db *DB) Migrate(ctx context.Context) error {
 	if _, err := provider.Up(ctx); err != nil {
 		return fmt.Errorf("apply migrations: %w", err)
 	}
-	return nil
+	return db.migrateJobTables(ctx)
 }
 
 // CheckMigrations returns an error if the database lacks a migration that this build needs.
@@ -36,7 +36,11 @@ func (db *DB) CheckMigrations(ctx context.Context) error {
 	if err != nil {
 		return fmt.Errorf("read migration status: %w", err)
 	}
-	if hasPending {
+	hasPendingJobMigrations, err := db.hasPendingJobMigrations(ctx)
+	if err != nil {
+		return err
+	}
+	if hasPending || hasPendingJobMigrations {
 		return errors.New("the database has pending migrations: run `fretless migrate`")
 	}
 	return nil

@@ -9,6 +9,7 @@ import (
 	"strings"
 
 	"fretless/internal/keyring"
+	"fretless/internal/mail"
 	"fretless/internal/serviceconfig"
 )
 
@@ -17,6 +18,9 @@ type Config struct {
 	DatabaseURL    string
 	HTTPAddress    string
 	Keyring        *keyring.Keyring
+	TokenSecret    []byte
+	SMTPURL        *url.URL
+	MailFrom       string
 	MediaDirectory string
 	Counselling    *serviceconfig.Config
 	TrustedProxies []string
@@ -33,6 +37,9 @@ func LoadConfig(environment Environment) (Config, error) {
 		ReadRequired(environment, "DATABASE_URL", &config.DatabaseURL, ParseString),
 		ReadRequired(environment, "HTTP_ADDRESS", &config.HTTPAddress, parseAddress),
 		ReadRequired(environment, "ENCRYPTION_KEYS", &config.Keyring, keyring.Parse),
+		ReadRequired(environment, "TOKEN_SECRET", &config.TokenSecret, keyring.DecodeKey),
+		ReadRequired(environment, "SMTP_URL", &config.SMTPURL, mail.ParseURL),
+		ReadRequired(environment, "MAIL_FROM", &config.MailFrom, mail.ParseFrom),
 		ReadRequired(environment, "MEDIA_DIRECTORY", &config.MediaDirectory, ParseString),
 		ReadRequired(environment, "SERVICE_CONFIG_PATH", &config.Counselling, serviceconfig.Load),
 		readList(environment, "TRUSTED_PROXIES", &config.TrustedProxies, parsePrefix),

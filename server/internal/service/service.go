@@ -12,9 +12,12 @@ import (
 	"github.com/jonboulle/clockwork"
 	"golang.org/x/sync/errgroup"
 
+	"fretless/internal/account"
 	"fretless/internal/content"
 	"fretless/internal/datasync"
 	"fretless/internal/httpapi"
+	"fretless/internal/jobs"
+	"fretless/internal/mail"
 	"fretless/internal/postgres"
 )
 
@@ -43,16 +46,36 @@ func New(ctx context.Context, config Config, db *postgres.DB, clock clockwork.Cl
 	if err != nil {
 		return nil, err
 	}
+	jobRunner, err := jobs.NewRunner(db.Pool, logger)
+	if err != nil {
+		return nil, err
+	}
+	mailSender, err := mail.NewSender(config.SMTPURL, config.MailFrom)
+	if err != nil {
+		return nil, err
+	}
+	accounts := account.NewService(account.Dependencies{
+		DB:            db,
+		Clock:         clock,
+		Logger:        logger,
+		Jobs:          jobRunner,
+		Mail:          mailSender,
+		ServiceConfig: config.Counselling,
+		TokenSecret:   config.TokenSecret,
+	})
 	handlers := &httpapi.Handlers{
 		DB:             db,
 		Clock:          clock,
 		Logger:         logger,
+		ServiceConfig:  config.Counselling,
+		Accounts:       accounts,
 		Content:        content.NewService(db, config.MediaDirectory),
 		Rows:           rows,
 		TrustedProxies: config.TrustedProxies,
 		AllowedOrigins: config.AllowedOrigins,
 	}
-	return &Service{handler: httpapi.NewRouter(handlers), logger: logger}, nil
+	workers := []func(context.Context) error{jobRunner.Run}
+	return &Service{handler: httpapi.NewRouter(handlers), logger: logger, workers: workers}, nil
 }
 
 // Serve handles requests on listener until ctx is cancelled or a worker fails, then drains requests and workers.

@@ -21,9 +21,11 @@ type Object = map[string]any
 
 // Client calls one instance, as one user or signed out.
 type Client struct {
-	URL    string
-	Token  string
-	UserID uuid.UUID
+	URL             string
+	Token           string
+	RevocationToken string
+	UserID          uuid.UUID
+	Email           string
 	// Header is added to every request.
 	Header http.Header
 }
@@ -67,7 +69,7 @@ func (c *Client) Send(t testing.TB, method, path string, body any) Response {
 // Decode requires response to have expectedStatus, and returns its JSON body.
 func Decode[T any](t testing.TB, response Response, expectedStatus int) T {
 	t.Helper()
-	require.Equal(t, expectedStatus, response.Status, "body: %s", response.Body)
+	RequireStatus(t, response, expectedStatus)
 	var body T
 	require.NoError(t, json.Unmarshal(response.Body, &body))
 	return body

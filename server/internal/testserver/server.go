@@ -14,6 +14,7 @@ import (
 	"github.com/jonboulle/clockwork"
 	"github.com/stretchr/testify/require"
 
+	"fretless/internal/mail/mailtest"
 	"fretless/internal/postgres"
 	"fretless/internal/service"
 	"fretless/internal/testdb"
@@ -31,6 +32,8 @@ type Server struct {
 	DB       *postgres.DB
 	Clock    *clockwork.FakeClock
 	Settings Settings
+	// Mail receives the instance's e-mail.
+	Mail *mailtest.Server
 	// Stop drains the instance and waits for it. It may be called more than once.
 	Stop func()
 	logs *logBuffer
@@ -39,20 +42,24 @@ type Server struct {
 // Start runs an instance on a new database. Each of overrides replaces default settings.
 func Start(t testing.TB, overrides ...Settings) *Server {
 	t.Helper()
+	mailServer := mailtest.NewServer(t)
 	defaults := Settings{
+		"SMTP_URL":            mailServer.URL(),
+		"MAIL_FROM":           "Fretless <hello@example.com>",
+		"TOKEN_SECRET":        "dGVzdC10b2tlbi1zZWNyZXQtMDEyMzQ1Njc4OWFiY2Q=",
 		"DATABASE_URL":        testdb.CreateURL(t),
 		"SERVICE_CONFIG_PATH": WriteServiceConfig(t, nil),
 		"HTTP_ADDRESS":        "127.0.0.1:0",
 		"MEDIA_DIRECTORY":     t.TempDir(),
 		"ENCRYPTION_KEYS":     "dGVzdC1lbmNyeXB0aW9uLWtleS0wMTIzNDU2Nzg5YWI=",
 	}
-	return start(t, clockwork.NewFakeClockAt(StartTime), defaults, overrides)
+	return start(t, clockwork.NewFakeClockAt(StartTime), mailServer, defaults, overrides)
 }
 
 // StartReplica runs another instance with the same database, clock and settings.
 func (s *Server) StartReplica(t testing.TB, overrides ...Settings) *Server {
 	t.Helper()
-	return start(t, s.Clock, maps.Clone(s.Settings), overrides)
+	return start(t, s.Clock, s.Mail, maps.Clone(s.Settings), overrides)
 }
 
 // ReadLogs returns everything that the instance has logged.
@@ -62,14 +69,16 @@ func (s *Server) ReadLogs() string {
 	return s.logs.buffer.String()
 }
 
-func start(t testing.TB, clock *clockwork.FakeClock, settings Settings, overrides []Settings) *Server {
+func start(t testing.TB, clock *clockwork.FakeClock, mailServer *mailtest.Server, settings Settings, overrides []Settings) *Server {
 	t.Helper()
 	for _, override := range overrides {
 		maps.Copy(settings, override)
 	}
 	config, err := service.LoadConfig(func(name string) string { return settings[name] })
 	require.NoError(t, err)
-	server := &Server{DB: testdb.Open(t, config.DatabaseURL), Clock: clock, Settings: settings, logs: &logBuffer{}}
+	server := &Server{
+		DB: testdb.Open(t, config.DatabaseURL), Clock: clock, Settings: settings, Mail: mailServer, logs: &logBuffer{},
+	}
 
 	ctx, cancel := context.WithCancel(context.Background())
 	t.Cleanup(cancel)
