@@ -1,0 +1,50 @@
+import { View } from "react-native";
+
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+
+const KINDS = {
+  info: { className: "bg-panel", tone: "ink" },
+  help: { className: "bg-help", tone: "onHelp" },
+  success: { className: "bg-success", tone: "onSuccess" },
+  error: { className: "bg-error", tone: "onError" },
+  accent: { className: "bg-accent", tone: "onAccent" },
+};
+
+/** A pastel panel with a message. `children` are actions, shown below the message. */
+export function Notice({ kind = "info", icon, title, message, children }) {
+  const { className, tone } = KINDS[kind];
+  return (
+    <View role={kind === "error" ? "alert" : undefined} className={`gap-3 rounded-panel p-4 ${className}`}>
+      <View className="flex-row gap-3">
+        {icon && <Icon icon={icon} tone={tone} size={22} />}
+        <View className="flex-1 gap-0.5">
+          {title ? (
+            <Text variant="bodyStrong" tone={tone}>
+              {title}
+            </Text>
+          ) : null}
+          {message ? (
+            <Text variant="caption" tone={tone}>
+              {message}
+            </Text>
+          ) : null}
+        </View>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+/** A small status pill that is not a control. */
+export function Badge({ kind = "info", icon, label }) {
+  const { className, tone } = KINDS[kind];
+  return (
+    <View className={`max-w-full flex-row items-center gap-1.5 self-start rounded-full px-3 py-1 ${className}`}>
+      {icon && <Icon icon={icon} tone={tone} size={16} />}
+      <Text variant="captionStrong" tone={tone} className="shrink">
+        {label}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,39 @@
+import { useNavigation } from "@react-navigation/native";
+import ArrowLeft from "lucide-react-native/icons/arrow-left";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { HelpPill } from "../support/HelpPill";
+import { IconButton } from "./Button";
+import { Heading } from "./Text";
+
+/**
+ * The header row of every screen that is not a tab: Back, the title and "Need help now".
+ *
+ * @param {object} props
+ * @param {(() => void) | null} [props.onBack] defaults to going back; null hides the button
+ * @param {boolean} [props.isTransparent] for a screen that paints its own dark background
+ */
+export function ScreenHeader({ title, onBack, backIcon = ArrowLeft, backLabel = "Back", isTransparent = false }) {
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const hasBackButton = onBack === undefined ? navigation.canGoBack() : onBack !== null;
+  return (
+    <View
+      className={`flex-row items-center gap-2.5 px-4 pb-3 ${isTransparent ? "" : "bg-header"}`}
+      style={{ paddingTop: insets.top + 12 }}
+    >
+      {hasBackButton && (
+        <IconButton label={backLabel} icon={backIcon} variant="header" onPress={onBack ?? (() => navigation.goBack())} />
+      )}
+      <View className="flex-1">
+        {title ? (
+          <Heading tone="onHeader" numberOfLines={2} maxFontSizeMultiplier={1.2} style={{ lineHeight: 22 }}>
+            {title}
+          </Heading>
+        ) : null}
+      </View>
+      <HelpPill />
+    </View>
+  );
+}

@@ -1,0 +1,37 @@
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import { AccessibilityInfo, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Toast from "react-native-toast-message";
+
+import { MAX_CONTENT_WIDTH } from "../../styles/tokens";
+import { Notice } from "./Notice";
+
+/** Toasts appear below the header row, so they never cover "Need help now". */
+const HEADER_CLEARANCE = 68;
+
+function createRenderer(kind, icon) {
+  return function renderToast({ text1, isVisible }) {
+    if (!isVisible) return null;
+    return (
+      <View className="w-full px-4" style={{ maxWidth: MAX_CONTENT_WIDTH }}>
+        <View className="rounded-panel" style={{ boxShadow: "0 4px 16px #0F222640" }}>
+          <Notice kind={kind} icon={icon} title={text1} />
+        </View>
+      </View>
+    );
+  };
+}
+
+const renderers = { success: createRenderer("success", CircleCheck), error: createRenderer("error", CircleAlert) };
+
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+  return <Toast config={renderers} topOffset={insets.top + HEADER_CLEARANCE} />;
+}
+
+/** @param {"success" | "error"} [kind] */
+export function showToast(message, kind = "success") {
+  Toast.show({ type: kind, text1: message, visibilityTime: kind === "error" ? 6000 : 2500, onPress: () => Toast.hide() });
+  AccessibilityInfo.announceForAccessibility(message);
+}
