@@ -1,0 +1,27 @@
+export const FEELING_TAG_LABELS = {
+  anxiety: "Anxiety",
+  sadness: "Sadness",
+  overwhelm: "Overwhelm",
+  anger: "Anger",
+  loneliness: "Loneliness",
+  stress: "Stress",
+  other: "Other",
+};
+
+export function formatTags(tags) {
+  return tags.map((tag) => FEELING_TAG_LABELS[tag]).join(" · ");
+}
+
+/** The worries with `status`, newest first. */
+export function selectWorries(worries, status) {
+  return worries
+    .filter((worry) => worry.status === status)
+    .sort((first, second) => Date.parse(second.created_at) - Date.parse(first.created_at));
+}
+
+/** The ratings of one worry, oldest first. */
+export function selectRatings(ratings, worryId) {
+  return ratings
+    .filter((rating) => rating.worry_id === worryId)
+    .sort((first, second) => Date.parse(first.at) - Date.parse(second.at));
+}
