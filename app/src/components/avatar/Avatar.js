@@ -4,7 +4,7 @@ import Svg, { Ellipse, G, Path } from "react-native-svg";
 
 import { useTheme } from "../../context/ThemeContext";
 import { avatarColours, cheekColour, lightColours } from "../../styles/tokens";
-import { BLINKING_EYES, EYES, MOUTHS, SHAPE_PATHS } from "./avatarParts";
+import { BLINKING_EYES, EYES, MOUTHS, SHAPE_PATHS, STROKE_PROPS } from "./avatarParts";
 import { createScribblePath } from "./scribble";
 import { useIdleMotion } from "./useIdleMotion";
 
@@ -12,14 +12,6 @@ const FULL_VIEW_BOX = { x: 0, y: 0, width: 120, height: 126 };
 const BODY_VIEW_BOX = { x: 10, y: 35, width: 100, height: 91 };
 const GROUND = { x: 60, y: 118 };
 const RESTING_SCALE = 0.74;
-
-export const STROKE_PROPS = {
-  fill: "none",
-  stroke: lightColours.outline,
-  strokeWidth: 2.6,
-  strokeLinecap: "round",
-  strokeLinejoin: "round",
-};
 
 function getScale(intensity, isResting) {
   if (intensity === undefined) return 1;
