@@ -7,7 +7,9 @@ export function formatAgeBand(ageBand) {
 
 export const AGE_BAND_OPTIONS = ENUMS.AgeBand.map((value) => ({ value, label: formatAgeBand(value) }));
 
-export function getAgeRange(ageBand) {
+/** Returns "eligible", "ineligible", or "unconfirmed" when `minimumAge` falls inside `ageBand`. */
+export function getAgeEligibility(ageBand, minimumAge = 0) {
   const [youngestAge, oldestAge] = ageBand.split("-").map(Number);
-  return { youngestAge, oldestAge };
+  if (youngestAge >= minimumAge) return "eligible";
+  return oldestAge < minimumAge ? "ineligible" : "unconfirmed";
 }

@@ -25,3 +25,13 @@ export function selectRatings(ratings, worryId) {
     .filter((rating) => rating.worry_id === worryId)
     .sort((first, second) => Date.parse(first.at) - Date.parse(second.at));
 }
+
+/** The intensities of `worry` over time. A worry whose ratings have not arrived has its own intensity as its history. */
+export function getIntensityHistory(worry, ratings) {
+  const history = selectRatings(ratings, worry.id);
+  return history.length > 0 ? history : [{ intensity: worry.intensity, at: worry.created_at }];
+}
+
+export function getWorryDraftKey(worryId = "new") {
+  return `worry/${worryId}`;
+}

@@ -1,7 +1,7 @@
 import { useServices } from "../context/ServicesContext";
 import { getHelplines } from "../entities/helplines";
 import { usePreference } from "./usePreference";
-import { useProfile } from "./useProfile";
+import { useProfile } from "./useRows";
 import { useServiceInfo } from "./useServiceInfo";
 
 /**

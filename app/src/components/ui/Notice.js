@@ -1,10 +1,13 @@
+import CircleAlert from "lucide-react-native/icons/circle-alert";
 import { View } from "react-native";
 
+import { getErrorMessage } from "../../entities/errorMessages";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 
 const KINDS = {
   info: { className: "bg-panel", tone: "ink" },
+  plain: { className: "bg-card", tone: "ink" },
   help: { className: "bg-help", tone: "onHelp" },
   success: { className: "bg-success", tone: "onSuccess" },
   error: { className: "bg-error", tone: "onError" },
@@ -34,6 +37,11 @@ export function Notice({ kind = "info", icon, title, message, children }) {
       {children}
     </View>
   );
+}
+
+/** Renders nothing without an `error`. */
+export function ErrorNotice({ error }) {
+  return error ? <Notice kind="error" icon={CircleAlert} message={getErrorMessage(error)} /> : null;
 }
 
 /** A small status pill that is not a control. */

@@ -4,6 +4,7 @@ import { AccessibilityInfo, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
 
+import { getErrorMessage } from "../../entities/errorMessages";
 import { MAX_CONTENT_WIDTH } from "../../styles/tokens";
 import { Notice } from "./Notice";
 
@@ -34,4 +35,8 @@ export function ToastHost() {
 export function showToast(message, kind = "success") {
   Toast.show({ type: kind, text1: message, visibilityTime: kind === "error" ? 6000 : 2500, onPress: () => Toast.hide() });
   AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function showErrorToast(error) {
+  showToast(getErrorMessage(error), "error");
 }

@@ -8,7 +8,7 @@ export function WorryTile({ worry, width, onPress }) {
     <Touchable
       label={`${worry.title}, ${worry.intensity} out of 10`}
       onPress={onPress}
-      className="items-center rounded-card px-2 pb-2.5 pt-1.5"
+      className="shrink items-center rounded-card px-2 pb-2.5 pt-1.5"
       style={{ width, backgroundColor: getTint(worry.avatar.colour) }}
     >
       <WorryAvatar worry={worry} size={80} isAnimated />

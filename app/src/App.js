@@ -1,0 +1,26 @@
+import { SourceSans3_400Regular } from "@expo-google-fonts/source-sans-3/400Regular";
+import { SourceSans3_600SemiBold } from "@expo-google-fonts/source-sans-3/600SemiBold";
+import { SourceSans3_700Bold } from "@expo-google-fonts/source-sans-3/700Bold";
+import { useFonts } from "expo-font";
+import { useState } from "react";
+import { View } from "react-native";
+
+import { AppProviders } from "./AppProviders";
+import { useStartUp } from "./hooks/useStartUp";
+import { RootNavigator } from "./navigation/RootNavigator";
+import { StartUpFailureScreen } from "./scenes/startUp/StartUpFailureScreen";
+import { createServices } from "./services/createServices";
+
+/** @param {{platform: object, apiUrl: string}} props `platform` holds the phone's adapters or their stand-ins */
+export function App({ platform, apiUrl }) {
+  const [services] = useState(() => createServices({ platform, apiUrl }));
+  const { status, retry } = useStartUp(services);
+  const [areFontsLoaded, fontError] = useFonts({ SourceSans3_400Regular, SourceSans3_600SemiBold, SourceSans3_700Bold });
+
+  function renderContent() {
+    if (status === "starting" || !(areFontsLoaded || fontError)) return <View className="flex-1 bg-header" />;
+    return status === "failed" ? <StartUpFailureScreen onRetry={retry} /> : <RootNavigator />;
+  }
+
+  return <AppProviders services={services}>{renderContent()}</AppProviders>;
+}

@@ -1,0 +1,20 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { formatCount, formatMinutes } from "../../entities/formatting";
+import { ListRow } from "../ui/ListRow";
+import { getStrategyTile } from "./strategyIcons";
+
+/** Opens the strategy. `worryId` is recorded with the answer to "Did this help?". */
+export function StrategyRow({ strategy, worryId }) {
+  const navigation = useNavigation();
+  const duration = formatMinutes(strategy.duration_s);
+  return (
+    <ListRow
+      isCard
+      {...getStrategyTile(strategy)}
+      title={strategy.title}
+      subtitle={strategy.helpfulCount > 0 ? `${duration} · helped you ${formatCount(strategy.helpfulCount, "time")}` : duration}
+      onPress={() => navigation.navigate("Strategy", { itemId: strategy.id, worryId })}
+    />
+  );
+}

@@ -1,0 +1,24 @@
+import { createMaterialTopTabNavigator } from "@react-navigation/material-top-tabs";
+import Cloud from "lucide-react-native/icons/cloud";
+import House from "lucide-react-native/icons/house";
+import { View } from "react-native";
+
+import { HomeScreen } from "../scenes/home/HomeScreen";
+import { WorriesScreen } from "../scenes/worries/WorriesScreen";
+import { TabBar } from "./TabBar";
+
+const Tab = createMaterialTopTabNavigator();
+
+// Swiping is off because tabs hold horizontal lists and charts.
+const SCREEN_OPTIONS = { lazy: true, swipeEnabled: false, animationEnabled: false };
+
+export function MemberTabs() {
+  return (
+    <View className="flex-1 bg-background">
+      <Tab.Navigator tabBarPosition="bottom" tabBar={(props) => <TabBar {...props} />} screenOptions={SCREEN_OPTIONS}>
+        <Tab.Screen name="Home" component={HomeScreen} options={{ icon: House }} />
+        <Tab.Screen name="Worries" component={WorriesScreen} options={{ icon: Cloud }} />
+      </Tab.Navigator>
+    </View>
+  );
+}

@@ -1,0 +1,37 @@
+import { View } from "react-native";
+
+import { ListRow } from "../../components/ui/ListRow";
+import { Text } from "../../components/ui/Text";
+import { WorryAvatar } from "../../components/worries/WorryAvatar";
+import { describeAvatar } from "../../entities/avatars";
+import { formatTags } from "../../entities/worries";
+import { getTint } from "../../styles/tokens";
+
+export function WorryRow({ worry, onPress }) {
+  const tags = formatTags(worry.tags);
+  return (
+    <ListRow
+      isCard
+      label={`${worry.title}, ${tags}, ${worry.intensity} out of 10`}
+      accessibilityHint={describeAvatar(worry.avatar)}
+      title={worry.title}
+      subtitle={tags}
+      onPress={onPress}
+      leading={
+        <View className="-ml-1 h-[76px] w-[76px] items-center justify-center rounded-panel" style={{ backgroundColor: getTint(worry.avatar.colour) }}>
+          <WorryAvatar worry={worry} size={66} />
+        </View>
+      }
+      trailing={
+        <View className="items-center">
+          <Text variant="section" maxFontSizeMultiplier={1.3}>
+            {worry.intensity}
+          </Text>
+          <Text variant="small" tone="muted" maxFontSizeMultiplier={1.3}>
+            of 10
+          </Text>
+        </View>
+      }
+    />
+  );
+}
