@@ -15,7 +15,11 @@ import { createServices } from "./services/createServices";
 export function App({ platform, apiUrl }) {
   const [services] = useState(() => createServices({ platform, apiUrl }));
   const { status, retry } = useStartUp(services);
-  const [areFontsLoaded, fontError] = useFonts({ SourceSans3_400Regular, SourceSans3_600SemiBold, SourceSans3_700Bold });
+  const [areFontsLoaded, fontError] = useFonts({
+    SourceSans3_400Regular,
+    SourceSans3_600SemiBold,
+    SourceSans3_700Bold,
+  });
 
   function renderContent() {
     if (status === "starting" || !(areFontsLoaded || fontError)) return <View className="flex-1 bg-header" />;

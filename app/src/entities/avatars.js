@@ -23,7 +23,11 @@ function pickRandom(values) {
 }
 
 export function createRandomAvatar() {
-  return { shape: pickRandom(AVATAR_OPTIONS.shape), colour: pickRandom(AVATAR_OPTIONS.colour), ...pickRandom(EXPRESSIONS) };
+  return {
+    shape: pickRandom(AVATAR_OPTIONS.shape),
+    colour: pickRandom(AVATAR_OPTIONS.colour),
+    ...pickRandom(EXPRESSIONS),
+  };
 }
 
 /** Text equivalent of an avatar, for example "Apricot spiky shape with wide eyes and a wavy mouth". */

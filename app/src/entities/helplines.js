@@ -82,7 +82,8 @@ export function getHelplines(countryCode, ageBand = "18-25") {
   const { countryName, emergencyNumbers, youthLine, textLines } = country;
   const allAgesLine = { ...country.allAgesLine, audience: "All ages" };
   const isPastYouthLimit = ageBand === "18-25" && youthLine.maxAge < OLDEST_MEMBER_AGE;
-  const callLines = country.isAllAgesLineFirst || isPastYouthLimit ? [allAgesLine, youthLine] : [youthLine, allAgesLine];
+  const callLines =
+    country.isAllAgesLineFirst || isPastYouthLimit ? [allAgesLine, youthLine] : [youthLine, allAgesLine];
   return { countryCode, countryName, emergencyNumbers, callLines, textLines };
 }
 

@@ -9,17 +9,20 @@ export const STAGES = ENUMS.Stage;
 export const STAGE_TEXTS = {
   precontemplation: {
     name: "Just looking",
-    description: "You’re having a look around, and that’s plenty. Your plan is about noticing how things are, with no pressure.",
+    description:
+      "You’re having a look around, and that’s plenty. Your plan is about noticing how things are, with no pressure.",
     nextStep: "When you’re curious, you might start to wonder what you’d like to be different.",
   },
   contemplation: {
     name: "Thinking it over",
-    description: "Part of you would like things to change, and part of you isn’t sure. Your plan helps you work out what matters to you.",
+    description:
+      "Part of you would like things to change, and part of you isn’t sure. Your plan helps you work out what matters to you.",
     nextStep: "Once something feels worth a go, you can pick one small thing to try.",
   },
   preparation: {
     name: "Getting ready",
-    description: "You want to try something. Your plan is about picking one small step and finding someone to back you.",
+    description:
+      "You want to try something. Your plan is about picking one small step and finding someone to back you.",
     nextStep: "Next comes trying your step for real, and seeing what happens.",
   },
   action: {
@@ -29,7 +32,8 @@ export const STAGE_TEXTS = {
   },
   maintenance: {
     name: "Keeping it going",
-    description: "You know some things that work for you. Your plan helps you keep them up and be ready for rough patches.",
+    description:
+      "You know some things that work for you. Your plan helps you keep them up and be ready for rough patches.",
     nextStep: "Wobbles are part of it. You can come back to any step, any time.",
   },
 };

@@ -13,7 +13,12 @@ function countRatings(ratings) {
 
 function attachRatingCounts(strategies, ratings) {
   const countsByItemId = countRatings(ratings);
-  return strategies.map((strategy) => ({ ...strategy, helpfulCount: 0, unhelpfulCount: 0, ...countsByItemId.get(strategy.id) }));
+  return strategies.map((strategy) => ({
+    ...strategy,
+    helpfulCount: 0,
+    unhelpfulCount: 0,
+    ...countsByItemId.get(strategy.id),
+  }));
 }
 
 function getNetHelpfulCount(strategy) {

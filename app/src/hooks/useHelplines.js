@@ -14,6 +14,8 @@ export function useHelplines() {
   const profile = useProfile();
   const { service } = useServiceInfo();
   const helplines = getHelplines(chosenCountryCode ?? device.getRegionCode(), profile?.age_band);
-  const serviceLine = service ? { name: service.name, number: service.phone_number, audience: "Our counsellors" } : undefined;
+  const serviceLine = service
+    ? { name: service.name, number: service.phone_number, audience: "Our counsellors" }
+    : undefined;
   return { ...helplines, serviceLine, primaryLine: helplines.callLines[0] ?? serviceLine, setCountryCode };
 }

@@ -21,7 +21,10 @@ export function useServiceInfoRefresh() {
   useEffect(() => {
     const refreshIfAvailable = (isAvailable) => isAvailable && serviceInfo.refresh();
     serviceInfo.refresh();
-    const subscriptions = [platform.network.subscribe(refreshIfAvailable), platform.appState.subscribe(refreshIfAvailable)];
+    const subscriptions = [
+      platform.network.subscribe(refreshIfAvailable),
+      platform.appState.subscribe(refreshIfAvailable),
+    ];
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
   }, [serviceInfo, platform, userId]);
 }

@@ -22,7 +22,9 @@ function TabButton({ name, icon, badgeLabel, isSelected, onPress }) {
     >
       <View>
         <Icon icon={icon} tone={tone} />
-        {badgeLabel ? <View className="absolute -right-2 -top-1 h-3 w-3 rounded-full border-2 border-header bg-highlight" /> : null}
+        {badgeLabel ? (
+          <View className="absolute -right-2 -top-1 h-3 w-3 rounded-full border-2 border-header bg-highlight" />
+        ) : null}
       </View>
       <Text variant={isSelected ? "smallStrong" : "small"} tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.1}>
         {name}
@@ -37,7 +39,11 @@ export function TabBar({ state, descriptors, navigation }) {
   return (
     <View
       className="w-full self-center px-2"
-      style={{ maxWidth: MAX_CONTENT_WIDTH, marginTop: -TAB_BAR_OVERLAP, marginBottom: Math.max(insets.bottom, MIN_BOTTOM_MARGIN) }}
+      style={{
+        maxWidth: MAX_CONTENT_WIDTH,
+        marginTop: -TAB_BAR_OVERLAP,
+        marginBottom: Math.max(insets.bottom, MIN_BOTTOM_MARGIN),
+      }}
     >
       <View className="rounded-card" style={{ boxShadow: "0 4px 14px #0F222633" }}>
         <HelpBar />

@@ -1,5 +1,6 @@
 import { createContentService } from "./content/contentService";
 import { createDataServices } from "./createDataServices";
+import { createServiceInfo } from "./serviceInfo/serviceInfo";
 
 /**
  * The composition root. A feature service is created here from the data services, and subscribes to account changes
@@ -7,7 +8,7 @@ import { createDataServices } from "./createDataServices";
  */
 export function createServices({ platform, apiUrl, fetch, getDeviceTime }) {
   const dataServices = createDataServices({ platform, apiUrl, fetch, getDeviceTime });
-  const { api, auth, store, accountStorage } = dataServices;
+  const { api, auth, store, preferences, accountStorage } = dataServices;
 
   auth.addListener("wipe", () => platform.notifier.cancel());
   auth.addListener("wipe", () => platform.files.removeAll());
@@ -16,10 +17,12 @@ export function createServices({ platform, apiUrl, fetch, getDeviceTime }) {
   auth.addListener("signIn", () => store.getProfile().role === "member" && content.enable());
   auth.addListener("signOut", content.disable);
 
+  const serviceInfo = createServiceInfo({ api, auth, preferences });
+
   function stop() {
     content.disable();
     dataServices.stop();
   }
 
-  return { platform, ...dataServices, content, stop };
+  return { platform, ...dataServices, content, serviceInfo, stop };
 }

@@ -27,7 +27,15 @@ function getScale(intensity, isResting) {
  * @param {string} [props.label] text equivalent; without it the avatar is hidden from screen readers
  * @param {string} [props.scribbleTone] name of a colour token
  */
-export function Avatar({ avatar, size, intensity, isResting = false, isAnimated = false, label, scribbleTone = "ink" }) {
+export function Avatar({
+  avatar,
+  size,
+  intensity,
+  isResting = false,
+  isAnimated = false,
+  label,
+  scribbleTone = "ink",
+}) {
   const { colours } = useTheme();
   const { isBlinking, swayStyle } = useIdleMotion(isAnimated);
   const { eyes, mouth } = isResting ? { eyes: "calm", mouth: "smile" } : avatar;
@@ -38,7 +46,11 @@ export function Avatar({ avatar, size, intensity, isResting = false, isAnimated 
   return (
     <View {...accessibilityProps}>
       <Animated.View style={[{ transformOrigin: "50% 92%" }, swayStyle]}>
-        <Svg width={size} height={(size * box.height) / box.width} viewBox={`${box.x} ${box.y} ${box.width} ${box.height}`}>
+        <Svg
+          width={size}
+          height={(size * box.height) / box.width}
+          viewBox={`${box.x} ${box.y} ${box.width} ${box.height}`}
+        >
           <G transform={`matrix(${scale} 0 0 ${scale} ${GROUND.x * (1 - scale)} ${GROUND.y * (1 - scale)})`}>
             <Ellipse cx={GROUND.x} cy={GROUND.y + 1} rx={31} ry={4} fill={lightColours.outline} opacity={0.13} />
             <G {...STROKE_PROPS}>

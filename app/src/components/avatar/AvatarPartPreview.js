@@ -4,8 +4,14 @@ import { avatarColours } from "../../styles/tokens";
 import { EYES, MOUTHS, SHAPE_PATHS, STROKE_PROPS } from "./avatarParts";
 
 const PREVIEWS = {
-  shape: { viewBox: "8 30 104 104", render: ({ shape }, fill) => <Path d={SHAPE_PATHS[shape]} fill={fill} strokeWidth={3.4} /> },
-  colour: { viewBox: "8 30 104 104", render: (_, fill) => <Circle cx={60} cy={82} r={38} fill={fill} strokeWidth={3.4} /> },
+  shape: {
+    viewBox: "8 30 104 104",
+    render: ({ shape }, fill) => <Path d={SHAPE_PATHS[shape]} fill={fill} strokeWidth={3.4} />,
+  },
+  colour: {
+    viewBox: "8 30 104 104",
+    render: (_, fill) => <Circle cx={60} cy={82} r={38} fill={fill} strokeWidth={3.4} />,
+  },
   eyes: { viewBox: "28 46 64 64", centreY: 78, radius: 31, render: ({ eyes }) => EYES[eyes] },
   mouth: { viewBox: "38 75 44 44", centreY: 97, radius: 21, render: ({ mouth }) => MOUTHS[mouth] },
 };

@@ -46,7 +46,14 @@ export function LineChart({ label, points, ticks, renderTick, height = 140 }) {
         <Svg width={width} height={height}>
           {ticks.map((tick) => (
             <Fragment key={tick}>
-              <Line x1={PADDING.left - 8} x2={width - 4} y1={getY(tick)} y2={getY(tick)} stroke={colours.border} strokeDasharray="2 4" />
+              <Line
+                x1={PADDING.left - 8}
+                x2={width - 4}
+                y1={getY(tick)}
+                y2={getY(tick)}
+                stroke={colours.border}
+                strokeDasharray="2 4"
+              />
               {!renderTick && (
                 <SvgText x={10} y={getY(tick) + 4} {...axisTextProps}>
                   {tick}
@@ -57,9 +64,22 @@ export function LineChart({ label, points, ticks, renderTick, height = 140 }) {
           {segments.map((segment) => (
             <Fragment key={segment[0].x}>
               <Path d={createAreaPath(segment, plotBottom + 6)} fill={colours.chart} opacity={0.12} />
-              <Path d={createCurvePath(segment)} fill="none" stroke={colours.chart} strokeWidth={Math.min(3, radius * 0.8)} />
+              <Path
+                d={createCurvePath(segment)}
+                fill="none"
+                stroke={colours.chart}
+                strokeWidth={Math.min(3, radius * 0.8)}
+              />
               {segment.map(({ x, y, fill = colours.card }) => (
-                <Circle key={x} cx={x} cy={y} r={radius} fill={fill} stroke={colours.chart} strokeWidth={radius * 0.4} />
+                <Circle
+                  key={x}
+                  cx={x}
+                  cy={y}
+                  r={radius}
+                  fill={fill}
+                  stroke={colours.chart}
+                  strokeWidth={radius * 0.4}
+                />
               ))}
             </Fragment>
           ))}

@@ -13,7 +13,9 @@ export function StrategyRow({ strategy, worryId }) {
       isCard
       {...getStrategyTile(strategy)}
       title={strategy.title}
-      subtitle={strategy.helpfulCount > 0 ? `${duration} · helped you ${formatCount(strategy.helpfulCount, "time")}` : duration}
+      subtitle={
+        strategy.helpfulCount > 0 ? `${duration} · helped you ${formatCount(strategy.helpfulCount, "time")}` : duration
+      }
       onPress={() => navigation.navigate("Strategy", { itemId: strategy.id, worryId })}
     />
   );

@@ -17,7 +17,11 @@ export function HelpBar() {
   const { startCall } = useContactActions();
   return (
     <View className="flex-row items-center rounded-t-card bg-help">
-      <Touchable label="Need help now" onPress={() => setIsOpen(true)} className="flex-1 flex-row items-center gap-2 pl-4">
+      <Touchable
+        label="Need help now"
+        onPress={() => setIsOpen(true)}
+        className="flex-1 flex-row items-center gap-2 pl-4"
+      >
         <Icon icon={LifeBuoy} tone="onHelp" />
         <Text variant="bodyStrong" tone="onHelp" maxFontSizeMultiplier={1.4} className="shrink">
           Need help now

@@ -17,7 +17,12 @@ export function HelpSheet({ onClose }) {
         <Text tone="muted">You don’t need the right words, and no problem is too small.</Text>
         <EmergencyButton />
         <HelplineList />
-        <Button variant="link" isCompact label={`${countryName} · Change country`} onPress={() => setIsChoosingCountry(true)} />
+        <Button
+          variant="link"
+          isCompact
+          label={`${countryName} · Change country`}
+          onPress={() => setIsChoosingCountry(true)}
+        />
       </Sheet>
       <CountrySheet isOpen={isChoosingCountry} onClose={() => setIsChoosingCountry(false)} />
     </>

@@ -16,7 +16,9 @@ export function Chip({ label, icon, role = "checkbox", isSelected = false, ...to
       className="max-w-full justify-center py-0.5"
       {...touchableProps}
     >
-      <View className={`min-h-10 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 ${stateClassName}`}>
+      <View
+        className={`min-h-10 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 ${stateClassName}`}
+      >
         {icon && <Icon icon={icon} tone={tone} size={16} />}
         <Text variant="captionStrong" tone={tone} className="shrink">
           {label}

@@ -13,7 +13,10 @@ const ERROR_AVATAR = { shape: "cloud", colour: "slate", eyes: "tired", mouth: "f
 export function EmptyState({ avatar = DEFAULT_AVATAR, title, message, actionLabel, actionIcon, onAction }) {
   return (
     <View className="items-center gap-4 px-4 py-6">
-      <View className="h-36 w-36 items-center justify-center rounded-full" style={{ backgroundColor: getTint(avatar.colour) }}>
+      <View
+        className="h-36 w-36 items-center justify-center rounded-full"
+        style={{ backgroundColor: getTint(avatar.colour) }}
+      >
         <Avatar avatar={avatar} size={100} isAnimated />
       </View>
       <View className="gap-1">
@@ -26,7 +29,9 @@ export function EmptyState({ avatar = DEFAULT_AVATAR, title, message, actionLabe
           </Text>
         ) : null}
       </View>
-      {actionLabel ? <Button label={actionLabel} icon={actionIcon} onPress={onAction} className="self-stretch" /> : null}
+      {actionLabel ? (
+        <Button label={actionLabel} icon={actionIcon} onPress={onAction} className="self-stretch" />
+      ) : null}
     </View>
   );
 }

@@ -16,7 +16,10 @@ export function Icon({ icon: Glyph, tone = "ink", size = 20, isFilled = false })
 /** An icon on a pastel square. `colour` is a key of `tileColours`. */
 export function IconTile({ icon, colour = "sky" }) {
   return (
-    <View className="h-11 w-11 items-center justify-center rounded-tile" style={{ backgroundColor: tileColours[colour] }}>
+    <View
+      className="h-11 w-11 items-center justify-center rounded-tile"
+      style={{ backgroundColor: tileColours[colour] }}
+    >
       <Icon icon={icon} tone="outline" size={22} />
     </View>
   );

@@ -27,5 +27,13 @@ export function ResendCodeButton({ onResend }) {
       </Text>
     );
   }
-  return <Button variant="link" isCompact label="Send a new code" isLoading={resend.isPending} onPress={() => resend.run()} />;
+  return (
+    <Button
+      variant="link"
+      isCompact
+      label="Send a new code"
+      isLoading={resend.isPending}
+      onPress={() => resend.run()}
+    />
+  );
 }

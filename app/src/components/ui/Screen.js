@@ -18,7 +18,14 @@ function ScreenFooter({ maxWidth, onLayout, children }) {
     <KeyboardStickyView offset={{ opened: insets.bottom }} onLayout={onLayout}>
       <LinearGradient
         colors={[`${colours.background}00`, colours.background]}
-        style={{ position: "absolute", top: -FADE_HEIGHT, left: 0, right: 0, height: FADE_HEIGHT, pointerEvents: "none" }}
+        style={{
+          position: "absolute",
+          top: -FADE_HEIGHT,
+          left: 0,
+          right: 0,
+          height: FADE_HEIGHT,
+          pointerEvents: "none",
+        }}
       />
       <View className="bg-background pt-1" style={{ paddingBottom: insets.bottom + GUTTER }}>
         <ContentColumn maxWidth={maxWidth} className="gap-2">
@@ -43,7 +50,10 @@ export function Screen({ title, onBack, backIcon, backLabel, footer, ...bodyProp
         <ScreenBody bottomPadding={footer ? 0 : insets.bottom} keyboardOffset={footerHeight + 24} {...bodyProps} />
       </View>
       {footer && (
-        <ScreenFooter maxWidth={bodyProps.maxWidth} onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
+        <ScreenFooter
+          maxWidth={bodyProps.maxWidth}
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+        >
           {footer}
         </ScreenFooter>
       )}

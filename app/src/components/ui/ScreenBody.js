@@ -7,7 +7,11 @@ import { GUTTER, MAX_CONTENT_WIDTH } from "../../styles/tokens";
 /** Centres content and keeps it within `maxWidth`, with the gutter on both sides. */
 export function ContentColumn({ maxWidth = MAX_CONTENT_WIDTH, className = "", ...viewProps }) {
   return (
-    <View className={`w-full self-center ${className}`} style={{ maxWidth, paddingHorizontal: GUTTER }} {...viewProps} />
+    <View
+      className={`w-full self-center ${className}`}
+      style={{ maxWidth, paddingHorizontal: GUTTER }}
+      {...viewProps}
+    />
   );
 }
 

@@ -24,7 +24,12 @@ export function ScreenHeader({ title, onBack, backIcon = ArrowLeft, backLabel = 
       style={{ paddingTop: insets.top + 12 }}
     >
       {hasBackButton && (
-        <IconButton label={backLabel} icon={backIcon} variant="header" onPress={onBack ?? (() => navigation.goBack())} />
+        <IconButton
+          label={backLabel}
+          icon={backIcon}
+          variant="header"
+          onPress={onBack ?? (() => navigation.goBack())}
+        />
       )}
       <View className="flex-1">
         {title ? (

@@ -97,7 +97,12 @@ export function ConfirmSheet({
     <Sheet {...sheetProps}>
       <Text tone="muted">{message}</Text>
       {children}
-      <Button label={confirmLabel} variant={isDestructive ? "danger" : "primary"} isLoading={isLoading} onPress={onConfirm} />
+      <Button
+        label={confirmLabel}
+        variant={isDestructive ? "danger" : "primary"}
+        isLoading={isLoading}
+        onPress={onConfirm}
+      />
       <Button label={cancelLabel} variant="secondary" onPress={sheetProps.onClose} />
     </Sheet>
   );

@@ -50,7 +50,12 @@ function CollapsedHeader({ title, maxWidth, isVisible }) {
       </Animated.View>
       <View className="absolute inset-x-0 top-3" pointerEvents="box-none">
         <ContentColumn maxWidth={maxWidth} className="items-end" pointerEvents="box-none">
-          <IconButton label="Settings" icon={Settings} variant="header" onPress={() => navigation.navigate("Settings")} />
+          <IconButton
+            label="Settings"
+            icon={Settings}
+            variant="header"
+            onPress={() => navigation.navigate("Settings")}
+          />
         </ContentColumn>
       </View>
     </View>

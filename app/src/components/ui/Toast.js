@@ -33,7 +33,12 @@ export function ToastHost() {
 
 /** @param {"success" | "error"} [kind] */
 export function showToast(message, kind = "success") {
-  Toast.show({ type: kind, text1: message, visibilityTime: kind === "error" ? 6000 : 2500, onPress: () => Toast.hide() });
+  Toast.show({
+    type: kind,
+    text1: message,
+    visibilityTime: kind === "error" ? 6000 : 2500,
+    onPress: () => Toast.hide(),
+  });
   AccessibilityInfo.announceForAccessibility(message);
 }
 

@@ -7,7 +7,9 @@ import { ListRow } from "./ListRow";
 /** The drawing of a switch. The enclosing control carries the role and state. */
 export function ToggleIndicator({ isOn }) {
   const { colours } = useTheme();
-  const thumbStyle = useAnimatedStyle(() => ({ transform: [{ translateX: withTiming(isOn ? 20 : 0, { duration: 150 }) }] }));
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(isOn ? 20 : 0, { duration: 150 }) }],
+  }));
   return (
     <View className={`h-[30px] w-[50px] rounded-full p-[3px] ${isOn ? "bg-positive" : "bg-inputBorder"}`}>
       <Animated.View style={[{ width: 24, height: 24, borderRadius: 12, backgroundColor: colours.card }, thumbStyle]} />

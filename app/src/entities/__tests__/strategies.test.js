@@ -43,7 +43,12 @@ describe("matchStrategies", () => {
 describe("selectHelpfulStrategies", () => {
   it("lists only what helped, the most helpful first", () => {
     const strategies = ["once", "never", "twice"].map((id) => createStrategy(id));
-    const ratings = [createRating("once", true), createRating("never", false), createRating("twice", true), createRating("twice", true)];
+    const ratings = [
+      createRating("once", true),
+      createRating("never", false),
+      createRating("twice", true),
+      createRating("twice", true),
+    ];
     expect(selectHelpfulStrategies(strategies, ratings)).toMatchObject([
       { id: "twice", helpfulCount: 2 },
       { id: "once", helpfulCount: 1 },

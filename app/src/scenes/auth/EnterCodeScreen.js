@@ -38,7 +38,11 @@ export function EnterCodeScreen({ navigation, route }) {
 
   return (
     <Screen title="Your code" footer={<SubmitFooter label="Continue" action={submit} />}>
-      <Intro avatar={AVATAR} title="Check your e-mail" message={`Look for a code at ${email}. It works for 10 minutes.`} />
+      <Intro
+        avatar={AVATAR}
+        title="Check your e-mail"
+        message={`Look for a code at ${email}. It works for 10 minutes.`}
+      />
       <CodeField
         value={code}
         onChangeText={changeCode}

@@ -16,7 +16,11 @@ const AVATAR = { shape: "block", colour: "sky", eyes: "calm", mouth: "smile" };
 const FACTORS = {
   code: { Input: CodeField, message: "Type the code that we’ve just e-mailed you.", name: "the e-mailed code" },
   password: { Input: PasswordField, message: "That code is right. Now type your password.", name: "my password" },
-  recovery_code: { Input: RecoveryCodeField, message: "Type the recovery code that you saved.", name: "my recovery code" },
+  recovery_code: {
+    Input: RecoveryCodeField,
+    message: "Type the recovery code that you saved.",
+    name: "my recovery code",
+  },
 };
 
 /** Two-step sign-in. `credentials` holds the e-mail address and the factor that the server has accepted. */

@@ -51,7 +51,10 @@ export function SignInScreen({ navigation }) {
   }
 
   return (
-    <Screen title="Sign in" footer={<SubmitFooter label={isUsingPassword ? "Sign in" : "Send my code"} action={submit} />}>
+    <Screen
+      title="Sign in"
+      footer={<SubmitFooter label={isUsingPassword ? "Sign in" : "Send my code"} action={submit} />}
+    >
       <Intro avatar={AVATAR} title="Welcome back" message="Everything you saved is waiting for you." />
       <EmailField
         value={typedEmail}
@@ -68,7 +71,12 @@ export function SignInScreen({ navigation }) {
           onSubmitEditing={() => submit.run()}
         />
       )}
-      <Button variant="link" isCompact label={isUsingPassword ? "E-mail me a code instead" : "Use a password instead"} onPress={switchMethod} />
+      <Button
+        variant="link"
+        isCompact
+        label={isUsingPassword ? "E-mail me a code instead" : "Use a password instead"}
+        onPress={switchMethod}
+      />
       {wipeSheet}
     </Screen>
   );

@@ -28,13 +28,28 @@ function WelcomeIllustration() {
       </View>
       <View className="flex-row items-end justify-center">
         <View className="-mr-14 mb-1">
-          <Avatar avatar={{ shape: "cloud", colour: "lilac", eyes: "tired", mouth: "frown" }} intensity={6} size={160} {...avatarProps} />
+          <Avatar
+            avatar={{ shape: "cloud", colour: "lilac", eyes: "tired", mouth: "frown" }}
+            intensity={6}
+            size={160}
+            {...avatarProps}
+          />
         </View>
         <View className="z-10 -mb-1 -mx-3">
-          <Avatar avatar={{ shape: "spiky", colour: "apricot", eyes: "wide", mouth: "wavy" }} intensity={10} size={224} {...avatarProps} />
+          <Avatar
+            avatar={{ shape: "spiky", colour: "apricot", eyes: "wide", mouth: "wavy" }}
+            intensity={10}
+            size={224}
+            {...avatarProps}
+          />
         </View>
         <View className="-ml-14 mb-1">
-          <Avatar avatar={{ shape: "drop", colour: "mint", eyes: "calm", mouth: "smile" }} intensity={2} size={172} {...avatarProps} />
+          <Avatar
+            avatar={{ shape: "drop", colour: "mint", eyes: "calm", mouth: "smile" }}
+            intensity={2}
+            size={172}
+            {...avatarProps}
+          />
         </View>
       </View>
     </View>
@@ -46,7 +61,10 @@ export function WelcomeScreen({ navigation }) {
   const signedOutMessage = SIGNED_OUT_MESSAGES[useAuth().signedOutReason];
   return (
     <View className="flex-1 bg-background">
-      <View className="flex-row items-center justify-between bg-header px-4 pb-3" style={{ paddingTop: insets.top + 12 }}>
+      <View
+        className="flex-row items-center justify-between bg-header px-4 pb-3"
+        style={{ paddingTop: insets.top + 12 }}
+      >
         <Text variant="title" tone="onHeader" maxFontSizeMultiplier={1.2}>
           Fretless
         </Text>

@@ -38,7 +38,12 @@ export function WorriesSection() {
     <Section title="Your worries" actionLabel="See all" onAction={() => navigation.navigate("Worries")}>
       <View className="flex-row" style={{ columnGap: 10 }}>
         {worries.slice(0, TILE_COUNT).map((worry) => (
-          <WorryTile key={worry.id} worry={worry} width={TILE_WIDTH} onPress={() => navigation.navigate("WorryDetail", { worryId: worry.id })} />
+          <WorryTile
+            key={worry.id}
+            worry={worry}
+            width={TILE_WIDTH}
+            onPress={() => navigation.navigate("WorryDetail", { worryId: worry.id })}
+          />
         ))}
         {worries.length < TILE_COUNT && (
           <Touchable

@@ -26,9 +26,19 @@ export function IntroStep({ onNext }) {
         </Text>
       </View>
       <ListGroup>
-        <ListRow icon={Cloud} colour="lilac" title="Give worries a face" subtitle="And get things to try for each one" />
+        <ListRow
+          icon={Cloud}
+          colour="lilac"
+          title="Give worries a face"
+          subtitle="And get things to try for each one"
+        />
         <ListRow icon={Sprout} colour="mint" title="Take small steps" subtitle="At your pace, and days off are fine" />
-        <ListRow icon={MessageCircle} colour="apricot" title="Talk to a counsellor" subtitle="By chat, when you want to" />
+        <ListRow
+          icon={MessageCircle}
+          colour="apricot"
+          title="Talk to a counsellor"
+          subtitle="By chat, when you want to"
+        />
       </ListGroup>
     </Screen>
   );

@@ -12,7 +12,11 @@ export function QuestionStep({ questionIndex, answer, onAnswer, onNext, onBack }
   const statement = READINESS_STATEMENTS[questionIndex];
   const positionText = `Question ${questionIndex + 1} of ${READINESS_STATEMENTS.length}`;
   return (
-    <Screen title="About you" onBack={onBack} footer={<Button label="Next" isDisabled={answer === null} onPress={onNext} />}>
+    <Screen
+      title="About you"
+      onBack={onBack}
+      footer={<Button label="Next" isDisabled={answer === null} onPress={onNext} />}
+    >
       <View className="gap-2">
         <Text variant="captionStrong" tone="muted">
           {positionText}

@@ -26,7 +26,8 @@ export function useReadinessQuiz({ draftKey, firstStepIndex }) {
     questionProps: {
       questionIndex: stepIndex,
       answer: answers[stepIndex],
-      onAnswer: (answer) => setProgress({ stepIndex, answers: answers.map((old, index) => (index === stepIndex ? answer : old)) }),
+      onAnswer: (answer) =>
+        setProgress({ stepIndex, answers: answers.map((old, index) => (index === stepIndex ? answer : old)) }),
       onNext: goToNextStep,
       onBack: goToPreviousStep,
     },

@@ -16,7 +16,9 @@ export function HelpfulStrategiesScreen({ navigation }) {
 
   function renderIntro() {
     if (helpfulStrategies.length > 0) {
-      return <Intro avatar={AVATAR} title="Your go-tos" message="These have helped you before. They work offline too." />;
+      return (
+        <Intro avatar={AVATAR} title="Your go-tos" message="These have helped you before. They work offline too." />
+      );
     }
     if (isLoading || !areRatingsLoaded) return <Skeleton />;
     return (
@@ -33,7 +35,11 @@ export function HelpfulStrategiesScreen({ navigation }) {
   return (
     <Screen
       title="What works for me"
-      list={{ data: helpfulStrategies, keyExtractor: ({ id }) => id, renderItem: ({ item }) => <StrategyRow strategy={item} /> }}
+      list={{
+        data: helpfulStrategies,
+        keyExtractor: ({ id }) => id,
+        renderItem: ({ item }) => <StrategyRow strategy={item} />,
+      }}
     >
       {renderIntro()}
     </Screen>

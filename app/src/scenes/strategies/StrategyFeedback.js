@@ -37,7 +37,11 @@ export function StrategyFeedback({ itemId, worryId, onBack, onDone }) {
   return (
     <Screen title="Try this" onBack={onBack} footer={footer}>
       <View className="grow justify-center">
-        <EmptyState avatar={AVATAR} title="Did this help?" message="Even a little counts. What helps you moves up your list." />
+        <EmptyState
+          avatar={AVATAR}
+          title="Did this help?"
+          message="Even a little counts. What helps you moves up your list."
+        />
       </View>
     </Screen>
   );

@@ -24,7 +24,11 @@ export function StrategyOverview({ strategy, onStart }) {
         </Heading>
         <Text className="text-center">{strategy.summary}</Text>
         <View className="pt-1">
-          <Badge kind="plain" icon={Clock} label={`${formatMinutes(strategy.duration_s)} · ${formatCount(strategy.steps.length, "step")}`} />
+          <Badge
+            kind="plain"
+            icon={Clock}
+            label={`${formatMinutes(strategy.duration_s)} · ${formatCount(strategy.steps.length, "step")}`}
+          />
         </View>
       </View>
       <Section title="Why it helps">

@@ -33,5 +33,7 @@ export function StrategyScreen({ navigation, route }) {
   if (stepIndex < strategy.steps.length) {
     return <StrategyStep strategy={strategy} stepIndex={stepIndex} onNext={goToNextStep} onBack={goToPreviousStep} />;
   }
-  return <StrategyFeedback itemId={itemId} worryId={worryId} onBack={goToPreviousStep} onDone={() => navigation.goBack()} />;
+  return (
+    <StrategyFeedback itemId={itemId} worryId={worryId} onBack={goToPreviousStep} onDone={() => navigation.goBack()} />
+  );
 }

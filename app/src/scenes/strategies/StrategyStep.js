@@ -15,16 +15,32 @@ export function StrategyStep({ strategy, stepIndex, onNext, onBack }) {
   const stepCount = strategy.steps.length;
   const positionText = `Step ${stepIndex + 1} of ${stepCount}`;
   return (
-    <Screen title="Try this" onBack={onBack} footer={<Button label={stepIndex + 1 === stepCount ? "Finish" : "Next"} onPress={onNext} />}>
+    <Screen
+      title="Try this"
+      onBack={onBack}
+      footer={<Button label={stepIndex + 1 === stepCount ? "Finish" : "Next"} onPress={onNext} />}
+    >
       <View className="gap-2">
         <Text variant="captionStrong" tone="muted">
           {strategy.title} · {positionText}
         </Text>
         <ProgressBar label={positionText} fraction={(stepIndex + 1) / stepCount} />
       </View>
-      <View className="grow items-center justify-center gap-6 rounded-card p-6" style={{ backgroundColor: getTint(colour) }}>
-        <Avatar avatar={{ shape: "blob", colour, eyes: "calm", mouth: durationSeconds ? "open" : "smile" }} size={112} isAnimated />
-        <Text variant="cardTitle" aria-live="polite" className="text-center" style={{ fontSize: 22, lineHeight: typeStyles.title.lineHeight }}>
+      <View
+        className="grow items-center justify-center gap-6 rounded-card p-6"
+        style={{ backgroundColor: getTint(colour) }}
+      >
+        <Avatar
+          avatar={{ shape: "blob", colour, eyes: "calm", mouth: durationSeconds ? "open" : "smile" }}
+          size={112}
+          isAnimated
+        />
+        <Text
+          variant="cardTitle"
+          aria-live="polite"
+          className="text-center"
+          style={{ fontSize: 22, lineHeight: typeStyles.title.lineHeight }}
+        >
           {text}
         </Text>
         {durationSeconds ? <StepTimer key={stepIndex} durationSeconds={durationSeconds} /> : null}

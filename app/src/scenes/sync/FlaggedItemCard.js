@@ -29,7 +29,9 @@ export function FlaggedItemCard({ item }) {
   const { store } = useServices();
   const { name, fieldLabels = {} } = TABLES[item.table];
   const fieldNames = Object.keys(fieldLabels).filter((fieldName) => item.payload[fieldName]);
-  const [texts, setTexts] = useState(() => Object.fromEntries(fieldNames.map((fieldName) => [fieldName, item.payload[fieldName]])));
+  const [texts, setTexts] = useState(() =>
+    Object.fromEntries(fieldNames.map((fieldName) => [fieldName, item.payload[fieldName]])),
+  );
   const [isConfirming, setIsConfirming] = useState(false);
   const action = useAsyncAction((task) => task());
   const canMoveToJournal = fieldNames.length > 0 && !["journal_entries", "profiles"].includes(item.table);
@@ -64,7 +66,14 @@ export function FlaggedItemCard({ item }) {
         />
       ))}
       <Button isCompact label="Save again" onPress={() => action.run(saveAgain)} />
-      {canMoveToJournal && <Button isCompact variant="secondary" label="Keep the words in my journal" onPress={() => action.run(moveToJournal)} />}
+      {canMoveToJournal && (
+        <Button
+          isCompact
+          variant="secondary"
+          label="Keep the words in my journal"
+          onPress={() => action.run(moveToJournal)}
+        />
+      )}
       <Button isCompact variant="link" label="Discard" onPress={() => setIsConfirming(true)} />
       <ConfirmSheet
         isOpen={isConfirming}

@@ -9,9 +9,16 @@ export function FlaggedItemsScreen({ navigation }) {
   return (
     <Screen title="Not synced">
       {flaggedItems.length === 0 ? (
-        <EmptyState title="All sorted" message="Nothing needs fixing." actionLabel="Done" onAction={() => navigation.goBack()} />
+        <EmptyState
+          title="All sorted"
+          message="Nothing needs fixing."
+          actionLabel="Done"
+          onAction={() => navigation.goBack()}
+        />
       ) : (
-        <Text tone="muted">Our server couldn’t take these changes. They stay on this phone until you fix or discard them.</Text>
+        <Text tone="muted">
+          Our server couldn’t take these changes. They stay on this phone until you fix or discard them.
+        </Text>
       )}
       {flaggedItems.map((item) => (
         <FlaggedItemCard key={item.id} item={item} />

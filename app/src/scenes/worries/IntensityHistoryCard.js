@@ -25,7 +25,12 @@ export function IntensityHistoryCard({ history, onRate }) {
   const recentHistory = history.slice(-MAX_POINT_COUNT);
   return (
     <Card className="gap-2">
-      <SectionHeader variant="cardTitle" title="How big it’s felt" actionLabel={onRate && "Rate it now"} onAction={onRate} />
+      <SectionHeader
+        variant="cardTitle"
+        title="How big it’s felt"
+        actionLabel={onRate && "Rate it now"}
+        onAction={onRate}
+      />
       <LineChart
         label={`How big it’s felt, out of 10: ${recentHistory.map(({ intensity }) => intensity).join(", then ")}`}
         points={createPoints(recentHistory, today)}

@@ -22,12 +22,17 @@ function StrategyList({ worry }) {
   if (matches.length === 0 && isLoading) return <Skeleton heights={[68, 68, 68]} />;
   if (matches.length === 0 && error) {
     return (
-      <Notice icon={CloudOff} title="Your worry is saved" message="Connect once to get things to try. After that they work offline.">
+      <Notice
+        icon={CloudOff}
+        title="Your worry is saved"
+        message="Connect once to get things to try. After that they work offline."
+      >
         <Button variant="secondary" isCompact label="Try again" onPress={() => refresh()} />
       </Notice>
     );
   }
-  if (matches.length === 0) return <Notice message="We have nothing for this feeling yet. Try adding another feeling to your worry." />;
+  if (matches.length === 0)
+    return <Notice message="We have nothing for this feeling yet. Try adding another feeling to your worry." />;
 
   const hiddenCount = isExpanded ? 0 : matches.length - COLLAPSED_COUNT;
   return (
@@ -35,7 +40,9 @@ function StrategyList({ worry }) {
       {(isExpanded ? matches : matches.slice(0, COLLAPSED_COUNT)).map((strategy) => (
         <StrategyRow key={strategy.id} strategy={strategy} worryId={worry.id} />
       ))}
-      {hiddenCount > 0 && <Button variant="link" isCompact label={`Show ${hiddenCount} more`} onPress={() => setIsExpanded(true)} />}
+      {hiddenCount > 0 && (
+        <Button variant="link" isCompact label={`Show ${hiddenCount} more`} onPress={() => setIsExpanded(true)} />
+      )}
     </>
   );
 }

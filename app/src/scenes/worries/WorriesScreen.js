@@ -22,7 +22,10 @@ const STATUS_OPTIONS = [
 
 const EMPTY_LIST_TEXTS = {
   active: { title: "All quiet for now", message: "Every worry you’ve made is resting." },
-  resolved: { title: "Nothing resting yet", message: "When a worry stops bugging you, mark it resolved and it rests here." },
+  resolved: {
+    title: "Nothing resting yet",
+    message: "When a worry stops bugging you, mark it resolved and it rests here.",
+  },
 };
 
 const FIRST_WORRY_AVATAR = { shape: "cloud", colour: "lilac", eyes: "dots", mouth: "open" };
@@ -65,7 +68,9 @@ export function WorriesScreen({ navigation }) {
       list={{
         data: worries,
         keyExtractor: ({ id }) => id,
-        renderItem: ({ item }) => <WorryRow worry={item} onPress={() => navigation.navigate("WorryDetail", { worryId: item.id })} />,
+        renderItem: ({ item }) => (
+          <WorryRow worry={item} onPress={() => navigation.navigate("WorryDetail", { worryId: item.id })} />
+        ),
       }}
     >
       <SyncStatus />

@@ -69,7 +69,10 @@ export function WorryDetailScreen({ navigation, route }) {
     <Screen title="Worry" footer={<StatusButton worry={worry} />}>
       <WorrySummary worry={worry} firstIntensity={history[0].intensity} />
       {areRatingsLoaded ? (
-        <IntensityHistoryCard history={history} onRate={worry.status === "active" ? () => setOpenSheet("rating") : undefined} />
+        <IntensityHistoryCard
+          history={history}
+          onRate={worry.status === "active" ? () => setOpenSheet("rating") : undefined}
+        />
       ) : (
         <Skeleton heights={[206]} />
       )}
@@ -81,8 +84,20 @@ export function WorryDetailScreen({ navigation, route }) {
         </Card>
       ) : null}
       <ListGroup>
-        <ListRow icon={Pencil} colour="sun" title="Edit worry" onPress={() => navigation.navigate("WorryEditor", { worryId })} />
-        <ListRow icon={Trash} colour="rose" title="Delete worry" tone="danger" trailing={null} onPress={() => setOpenSheet("delete")} />
+        <ListRow
+          icon={Pencil}
+          colour="sun"
+          title="Edit worry"
+          onPress={() => navigation.navigate("WorryEditor", { worryId })}
+        />
+        <ListRow
+          icon={Trash}
+          colour="rose"
+          title="Delete worry"
+          tone="danger"
+          trailing={null}
+          onPress={() => setOpenSheet("delete")}
+        />
       </ListGroup>
       <RatingSheet worry={worry} isOpen={openSheet === "rating"} onClose={closeSheet} />
       <ConfirmSheet

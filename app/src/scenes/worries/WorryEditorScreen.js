@@ -54,7 +54,13 @@ export function WorryEditorScreen({ navigation, route }) {
   const [initialDraft] = useState(() =>
     worryId
       ? { id: worryId }
-      : { id: services.platform.random.createUuid(), title: "", tags: [], intensity: DEFAULT_INTENSITY, avatar: createRandomAvatar() },
+      : {
+          id: services.platform.random.createUuid(),
+          title: "",
+          tags: [],
+          intensity: DEFAULT_INTENSITY,
+          avatar: createRandomAvatar(),
+        },
   );
   const draft = useDraft(getWorryDraftKey(worryId), initialDraft);
   const [isSubmitted, setIsSubmitted] = useState(false);

@@ -18,7 +18,10 @@ export function WorryRow({ worry, onPress }) {
       subtitle={tags}
       onPress={onPress}
       leading={
-        <View className="-ml-1 h-[76px] w-[76px] items-center justify-center rounded-panel" style={{ backgroundColor: getTint(worry.avatar.colour) }}>
+        <View
+          className="-ml-1 h-[76px] w-[76px] items-center justify-center rounded-panel"
+          style={{ backgroundColor: getTint(worry.avatar.colour) }}
+        >
           <WorryAvatar worry={worry} size={66} />
         </View>
       }

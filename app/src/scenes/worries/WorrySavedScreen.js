@@ -16,7 +16,10 @@ export function WorrySavedScreen({ navigation, route }) {
   if (!worry) return <MissingWorryScreen />;
   return (
     <Screen title="Your worry" footer={<Button label="Done" onPress={() => navigation.goBack()} />}>
-      <View className="items-center gap-1 rounded-card p-5 pt-3" style={{ backgroundColor: getTint(worry.avatar.colour) }}>
+      <View
+        className="items-center gap-1 rounded-card p-5 pt-3"
+        style={{ backgroundColor: getTint(worry.avatar.colour) }}
+      >
         <View className="absolute left-3 top-3">
           <Badge kind="plain" icon={Check} label="Saved" />
         </View>

@@ -13,14 +13,19 @@ const MAX_LARGE_TITLE_LENGTH = 24;
 
 function getTrendBadge({ status, intensity }, firstIntensity) {
   if (status === "resolved") return { kind: "success", icon: Check, label: "Resolved" };
-  if (intensity < firstIntensity) return { kind: "success", icon: TrendingDown, label: `Down from ${firstIntensity} to ${intensity}` };
-  if (intensity > firstIntensity) return { kind: "plain", icon: TrendingUp, label: `Up from ${firstIntensity} to ${intensity}` };
+  if (intensity < firstIntensity)
+    return { kind: "success", icon: TrendingDown, label: `Down from ${firstIntensity} to ${intensity}` };
+  if (intensity > firstIntensity)
+    return { kind: "plain", icon: TrendingUp, label: `Up from ${firstIntensity} to ${intensity}` };
   return { kind: "plain", label: `${intensity} out of 10` };
 }
 
 export function WorrySummary({ worry, firstIntensity }) {
   return (
-    <View className="flex-row items-center gap-3 rounded-card p-3" style={{ backgroundColor: getTint(worry.avatar.colour) }}>
+    <View
+      className="flex-row items-center gap-3 rounded-card p-3"
+      style={{ backgroundColor: getTint(worry.avatar.colour) }}
+    >
       <WorryAvatar worry={worry} size={116} isAnimated />
       <View className="flex-1 gap-1">
         <Heading variant={worry.title.length > MAX_LARGE_TITLE_LENGTH ? "section" : "title"}>{worry.title}</Heading>
