@@ -60,11 +60,11 @@ function renderWaves() {
 }
 
 /** Every oscillator completes a whole number of cycles in LOOP_SECONDS, so no crossfade is needed. */
-function renderDrone() {
+export function renderDrone() {
   const samples = renderSamples(LOOP_SECONDS, (seconds) =>
     [131, 196.5, 262, 327.5, 393, 589.5].reduce((sum, frequency, index) => {
       const gain = (0.7 + 0.3 * getSine((1 + (index % 3)) / LOOP_SECONDS, seconds + 5 * index)) / (1 + index / 2);
-      return sum + gain * (getSine(frequency, seconds) + 0.3 * getSine(frequency + 0.25, seconds + index));
+      return sum + gain * (getSine(frequency, seconds) + 0.3 * getSine(frequency + 0.25, seconds));
     }, 0),
   );
   return normalisePeak(samples, 0.3);
