@@ -38,6 +38,7 @@ func newRootCommand(environment service.Environment) *cobra.Command {
 		newCounsellorCommand(environment),
 		newMigrateCommand(environment),
 		newServeCommand(environment),
+		newFinishRestoreCommand(environment),
 	)
 	return root
 }

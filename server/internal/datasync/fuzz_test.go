@@ -8,8 +8,6 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"fretless/internal/api"
-	"fretless/internal/datasync"
-	"fretless/internal/keyring"
 	"fretless/internal/postgres/queries"
 	"fretless/internal/testserver"
 )
@@ -29,10 +27,7 @@ func FuzzSyncPayload(f *testing.F) {
 	f.Add("profiles", "\x00", []byte(`null`))
 
 	server := testserver.Start(f)
-	keys, err := keyring.Parse(server.Settings["ENCRYPTION_KEYS"])
-	require.NoError(f, err)
-	service, err := datasync.NewService(server.DB, keys, server.Clock)
-	require.NoError(f, err)
+	service := newService(f, server)
 	profile, err := queries.New(server.DB.Pool).CreateProfile(f.Context(), queries.CreateProfileParams{
 		ID: uuid.New(), Role: "member", Nickname: "Sam", AgeBand: "15-17", CreatedAt: testserver.StartTime,
 	})

@@ -50,6 +50,7 @@ func New(ctx context.Context, config Config, db *postgres.DB, clock clockwork.Cl
 	if err != nil {
 		return nil, err
 	}
+	jobRunner.AddPeriodic("delete_expired_op_results", 24*time.Hour, rows.DeleteExpiredOpResults)
 	mailSender, err := mail.NewSender(config.SMTPURL, config.MailFrom)
 	if err != nil {
 		return nil, err

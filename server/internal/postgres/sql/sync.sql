@@ -11,6 +11,9 @@ UPDATE sync_counters SET counter = @counter, row_count = @row_count WHERE user_i
 -- name: ResetSyncEpoch :exec
 UPDATE sync_epoch SET epoch = gen_random_uuid();
 
+-- name: DeleteAllSignInSessions :exec
+DELETE FROM sign_in_sessions;
+
 -- name: ListRowVersions :many
 SELECT * FROM row_versions AS by_id WHERE by_id.user_id = @user_id AND by_id.id = ANY(@ids::uuid[])
 UNION ALL
