@@ -2,7 +2,7 @@
 const { parseArgs } = require("node:util");
 const qrCode = require("qrcode-terminal");
 const { TEST_LOGINS, TEST_PASSWORD, seedTestLogins } = require("../seed/testLogins");
-const { startBackend } = require("../stack/backend");
+const { isInfoLogLine, startBackend } = require("../stack/backend");
 const { getDatabaseUrl } = require("../stack/database");
 const { writeDevelopmentState } = require("../stack/developmentState");
 const { startExpo } = require("../stack/expo");
@@ -55,6 +55,7 @@ async function startDevelopment() {
   ]);
   const previewUrl = `http://localhost:${ports.PREVIEW_PORT}`;
   const logMail = createLogger("mail");
+  const logServer = createLogger("server");
 
   console.log("Starting Fretless. The first build of the server takes a minute or two.");
   const backend = await startBackend({
@@ -66,7 +67,8 @@ async function startDevelopment() {
       inboxPort: ports.INBOX_PORT,
       onMessage: ({ to, code, subject }) => logMail(code ? `Code for ${to}: ${code}` : `To ${to}: ${subject}`),
     },
-    onLogLine: createLogger("server"),
+    // Each open app polls every 10 s, and those request lines would bury the codes.
+    onLogLine: (line) => !isInfoLogLine(line) && logServer(line),
   });
   services.push(backend);
   await seedTestLogins(backend);

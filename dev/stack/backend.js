@@ -20,6 +20,10 @@ function deriveDevelopmentKey(purpose) {
   return createHash("sha256").update(`fretless development ${purpose}`).digest("base64");
 }
 
+function isInfoLogLine(line) {
+  return line.includes('"level":"INFO"');
+}
+
 /** Runs `fretless <args>` with the backend's configuration and returns its output. */
 function runServerCommand({ environment }, args) {
   return runCommand(SERVER_BINARY, args, { env: environment });
@@ -80,4 +84,4 @@ async function startBackend({
   }
 }
 
-module.exports = { runServerCommand, startBackend };
+module.exports = { isInfoLogLine, runServerCommand, startBackend };

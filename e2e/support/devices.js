@@ -1,8 +1,5 @@
 import { expect } from "@playwright/test";
 
-/** Metro compiles the bundle on the first request when the tests use `npm run dev`. */
-const LOAD_TIMEOUT_MS = 80_000;
-
 /** Appends to `problems` each uncaught error, and each request to a host other than the preview and the API. */
 export function recordProblems(context, { apiUrl, previewUrl }, problems) {
   const ownHosts = [apiUrl, previewUrl].map((url) => new URL(url).host);
@@ -19,7 +16,7 @@ export function recordProblems(context, { apiUrl, previewUrl }, problems) {
 export async function launchApp(context, backend) {
   await context.addInitScript((apiUrl) => (window.fretlessApiUrl = apiUrl), backend.apiUrl);
   const page = await context.newPage();
-  await page.goto(backend.previewUrl, { timeout: LOAD_TIMEOUT_MS });
+  await page.goto(backend.previewUrl);
   await expect(page.locator("#root"), "the app renders").toHaveText(/\S/);
   return page;
 }
