@@ -1,0 +1,101 @@
+package postgres
+
+import (
+	"bytes"
+	"context"
+	"slices"
+	"sync"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+)
+
+const (
+	maxPipelineBatchSize = 128
+	pipelineTimeout      = 10 * time.Second
+	// batchLockTimeout bounds how long one locked row can delay the other statements of a batch.
+	batchLockTimeout = "250ms"
+)
+
+// Statement is one query that runs under the row-level policies of UserID.
+type Statement struct {
+	UserID uuid.UUID
+	// LockKey identifies the row that the statement locks, if any. A batch runs in LockKey order, so that two
+	// batches cannot deadlock.
+	LockKey uuid.UUID
+	SQL     string
+	Args    []any
+	// Scan reads the result. It is called again if the statement is retried.
+	Scan func(pgx.Rows) error
+}
+
+// Pipeline runs a user's statement in one round trip, where WithUserTx needs three. Statements that arrive while a
+// round trip is in flight share the next one and its commit, so the cost of each falls as the load rises.
+type Pipeline struct {
+	db         *DB
+	mutex      sync.Mutex
+	pending    []pendingStatement
+	isDraining bool
+}
+
+type pendingStatement struct {
+	Statement
+	result chan error
+}
+
+// NewPipeline returns a Pipeline that uses one of db's connections at a time.
+func NewPipeline(db *DB) *Pipeline {
+	return &Pipeline{db: db}
+}
+
+// Run executes statement and returns after the commit. The statement must be idempotent: if its batch fails, it runs
+// again alone, so that one user's failure is not another's.
+func (p *Pipeline) Run(statement Statement) error {
+	pending := pendingStatement{Statement: statement, result: make(chan error, 1)}
+	p.mutex.Lock()
+	p.pending = append(p.pending, pending)
+	if !p.isDraining {
+		p.isDraining = true
+		go p.drain()
+	}
+	p.mutex.Unlock()
+
+	if err := <-pending.result; err == nil {
+		return nil
+	}
+	return p.send([]pendingStatement{pending}, "0")
+}
+
+func (p *Pipeline) drain() {
+	for batch := p.takeBatch(); len(batch) > 0; batch = p.takeBatch() {
+		slices.SortFunc(batch, func(a, b pendingStatement) int { return bytes.Compare(a.LockKey[:], b.LockKey[:]) })
+		err := p.send(batch, batchLockTimeout)
+		for _, pending := range batch {
+			pending.result <- err
+		}
+	}
+}
+
+func (p *Pipeline) takeBatch() []pendingStatement {
+	p.mutex.Lock()
+	defer p.mutex.Unlock()
+	size := min(len(p.pending), maxPipelineBatchSize)
+	batch := p.pending[:size]
+	p.pending = p.pending[size:]
+	p.isDraining = size > 0
+	return batch
+}
+
+// send relies on a pgx batch being one implicit transaction, at whose end the local settings revert.
+func (p *Pipeline) send(statements []pendingStatement, lockTimeout string) error {
+	batch := &pgx.Batch{}
+	batch.Queue("SELECT set_config('role', 'fretless_user', true), set_config('lock_timeout', $1, true)", lockTimeout)
+	for _, statement := range statements {
+		batch.Queue("SELECT set_config('fretless.user_id', $1, true)", statement.UserID.String())
+		batch.Queue(statement.SQL, statement.Args...).Query(statement.Scan)
+	}
+	ctx, cancel := context.WithTimeout(context.Background(), pipelineTimeout)
+	defer cancel()
+	return p.db.Pool.SendBatch(ctx, batch).Close()
+}
