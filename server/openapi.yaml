@@ -1090,14 +1090,15 @@ components:
       properties:
         items: { type: array, items: { $ref: "#/components/schemas/Device" } }
     Export:
-      description: Also holds one array for each synced table, under the table's name, and the member's chats.
+      description: Also holds one array for each synced table, under the table's name.
       type: object
-      required: [exported_at, account, devices]
+      required: [exported_at, account, devices, chats]
       additionalProperties: true
       properties:
         exported_at: { $ref: "#/components/schemas/Timestamp" }
         account: { $ref: "#/components/schemas/Account" }
         devices: { type: array, items: { $ref: "#/components/schemas/Device" } }
+        chats: { type: array, items: { $ref: "#/components/schemas/ExportedChat" } }
     NewPassword: { type: string, minLength: 10, description: At most 72 bytes of UTF-8. Never trimmed. }
     OneTimeCode: { type: string, description: Six digits. Spaces are ignored. }
     Email: { type: string, maxLength: 254, description: Trimmed and case-insensitive. }
@@ -1365,11 +1366,12 @@ components:
         reason: { $ref: "#/components/schemas/ChatCloseReason" }
     ChatQueueEvent:
       type: object
-      required: [type, is_available, items]
+      required: [type, is_available, items, item_count]
       properties:
         type: { type: string, enum: [queue] }
         is_available: { type: boolean }
-        items: { type: array, items: { $ref: "#/components/schemas/ChatQueueItem" } }
+        items: { type: array, items: { $ref: "#/components/schemas/ChatQueueItem" }, maxItems: 100 }
+        item_count: { type: integer, description: "The length of the whole queue, of which `items` is the front." }
     ChatErrorEvent:
       type: object
       required: [type, code, message]

@@ -5,9 +5,11 @@ import (
 	"fmt"
 	"time"
 
+	"github.com/jonboulle/clockwork"
 	"github.com/spf13/cobra"
 
 	"fretless/internal/account"
+	"fretless/internal/chat"
 	"fretless/internal/postgres"
 	"fretless/internal/service"
 )
@@ -50,7 +52,8 @@ func newCounsellorRemoveCommand(environment service.Environment) *cobra.Command 
 		RunE: func(command *cobra.Command, _ []string) error {
 			ctx := command.Context()
 			return withMigratedDatabase(ctx, environment, func(db *postgres.DB) error {
-				if err := account.RemoveCounsellor(ctx, db, email, nil); err != nil {
+				detacher := chat.Detacher{Clock: clockwork.NewRealClock()}
+				if err := account.RemoveCounsellor(ctx, db, email, detacher.EndChats); err != nil {
 					return err
 				}
 				fmt.Fprintln(command.OutOrStdout(), "removed: the account is now a member's, and is signed out")

@@ -25,13 +25,6 @@ const cleanUpInterval = 10 * time.Minute
 // EndChatsFunc ends and detaches a user's chats inside the system transaction that removes the user or their role.
 type EndChatsFunc func(ctx context.Context, tx pgx.Tx, userID uuid.UUID) error
 
-func (f EndChatsFunc) call(ctx context.Context, tx postgres.Tx, userID uuid.UUID) error {
-	if f == nil {
-		return nil
-	}
-	return f(ctx, tx.Tx, userID)
-}
-
 // Dependencies holds what a Service needs.
 type Dependencies struct {
 	DB            *postgres.DB

@@ -44,7 +44,7 @@ func RemoveCounsellor(ctx context.Context, db *postgres.DB, rawEmail string, end
 		if profile == nil || api.Role(profile.Role) != api.RoleCounsellor {
 			return errors.New("no counsellor has this address")
 		}
-		if err := endChats.call(ctx, tx, profile.ID); err != nil {
+		if err := endChats(ctx, tx.Tx, profile.ID); err != nil {
 			return err
 		}
 		return setRole(ctx, tx, profile, api.RoleMember, profile.Nickname)

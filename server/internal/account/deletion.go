@@ -90,7 +90,7 @@ func (s *Service) deleteAccountRows(ctx context.Context, tx postgres.Tx, account
 }
 
 func deleteUser(ctx context.Context, tx postgres.Tx, userID uuid.UUID, endChats EndChatsFunc) error {
-	if err := endChats.call(ctx, tx, userID); err != nil {
+	if err := endChats(ctx, tx.Tx, userID); err != nil {
 		return err
 	}
 	if err := tx.DeleteUser(ctx, userID); err != nil {

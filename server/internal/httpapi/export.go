@@ -30,6 +30,9 @@ func (h *Handlers) collectExport(ctx context.Context) (map[string]any, error) {
 	if export["devices"], err = h.Accounts.ListDevices(ctx, caller); err != nil {
 		return nil, err
 	}
+	if export["chats"], err = h.Chat.ExportChats(ctx, caller.UserID); err != nil {
+		return nil, err
+	}
 	rowsByTable, err := h.Rows.Export(ctx, caller.UserID)
 	for table, rows := range rowsByTable {
 		export[string(table)] = rows

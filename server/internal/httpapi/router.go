@@ -11,6 +11,7 @@ import (
 	"fretless/internal/account"
 	"fretless/internal/api"
 	"fretless/internal/apperror"
+	"fretless/internal/chat"
 	"fretless/internal/content"
 	"fretless/internal/datasync"
 	"fretless/internal/postgres"
@@ -24,6 +25,7 @@ type Handlers struct {
 	Logger        *slog.Logger
 	Accounts      *account.Service
 	ServiceConfig *serviceconfig.Config
+	Chat          *chat.Service
 	Content       *content.Service
 	Rows          *datasync.Service
 	// TrustedProxies lists the CIDR prefixes whose X-Forwarded-For header is believed.
@@ -50,6 +52,8 @@ func NewRouter(h *Handlers) http.Handler {
 	router.Post("/auth/logout", h.logout)
 	router.Get(deletionPagePath, h.showDeletionPage)
 	router.Post(deletionPagePath, h.submitDeletionPage)
+	router.Get("/service", h.describeService)
+	router.Get("/chat/socket", h.serveChatSocket)
 	router.Get("/media/{name}", h.serveMedia)
 	router.Head("/media/{name}", h.serveMedia)
 	return router

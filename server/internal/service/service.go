@@ -13,6 +13,7 @@ import (
 	"golang.org/x/sync/errgroup"
 
 	"fretless/internal/account"
+	"fretless/internal/chat"
 	"fretless/internal/content"
 	"fretless/internal/datasync"
 	"fretless/internal/httpapi"
@@ -63,19 +64,23 @@ func New(ctx context.Context, config Config, db *postgres.DB, clock clockwork.Cl
 		Mail:          mailSender,
 		ServiceConfig: config.Counselling,
 		TokenSecret:   config.TokenSecret,
+		EndChats:      chat.Detacher{Clock: clock}.EndChats,
 	})
+	chats := chat.NewService(db, config.Keyring, config.Counselling, clock, logger)
+	chats.RegisterJobs(jobRunner)
 	handlers := &httpapi.Handlers{
 		DB:             db,
 		Clock:          clock,
 		Logger:         logger,
 		ServiceConfig:  config.Counselling,
 		Accounts:       accounts,
+		Chat:           chats,
 		Content:        content.NewService(db, config.MediaDirectory),
 		Rows:           rows,
 		TrustedProxies: config.TrustedProxies,
 		AllowedOrigins: config.AllowedOrigins,
 	}
-	workers := []func(context.Context) error{jobRunner.Run}
+	workers := []func(context.Context) error{jobRunner.Run, chats.Run}
 	return &Service{handler: httpapi.NewRouter(handlers), logger: logger, workers: workers}, nil
 }
 
