@@ -1,4 +1,5 @@
 import { SourceSans3_400Regular } from "@expo-google-fonts/source-sans-3/400Regular";
+import { SourceSans3_400Regular_Italic } from "@expo-google-fonts/source-sans-3/400Regular_Italic";
 import { SourceSans3_600SemiBold } from "@expo-google-fonts/source-sans-3/600SemiBold";
 import { SourceSans3_700Bold } from "@expo-google-fonts/source-sans-3/700Bold";
 import { useFonts } from "expo-font";
@@ -17,6 +18,7 @@ export function App({ platform, apiUrl }) {
   const { status, retry } = useStartUp(services);
   const [areFontsLoaded, fontError] = useFonts({
     SourceSans3_400Regular,
+    SourceSans3_400Regular_Italic,
     SourceSans3_600SemiBold,
     SourceSans3_700Bold,
   });

@@ -13,3 +13,8 @@ export function formatTimer(seconds) {
   const wholeSeconds = Math.max(0, Math.floor(seconds));
   return `${Math.floor(wholeSeconds / 60)}:${String(wholeSeconds % 60).padStart(2, "0")}`;
 }
+
+/** Returns, for example, "1.2 MB". */
+export function formatMegabytes(byteCount) {
+  return `${Math.max(0.1, byteCount / 1_000_000).toFixed(1)} MB`;
+}

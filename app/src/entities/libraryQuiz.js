@@ -2,7 +2,7 @@ const sum = (values) => values.reduce((total, value) => total + value, 0);
 
 /**
  * Returns the total `score`, the `maxScore` and the `result` for that total.
- * @param {number[]} optionIndexes the chosen option of each question
+ * @param {Record<number, number>} optionIndexes the chosen option, by question index
  */
 export function scoreQuiz({ questions, results }, optionIndexes) {
   const score = sum(questions.map(({ options }, questionIndex) => options[optionIndexes[questionIndex]].score));

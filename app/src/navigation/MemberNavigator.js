@@ -1,3 +1,6 @@
+import { FavouritesScreen } from "../scenes/library/FavouritesScreen";
+import { ItemScreen } from "../scenes/library/ItemScreen";
+import { TopicScreen } from "../scenes/library/TopicScreen";
 import { SettingsScreen } from "../scenes/settings/SettingsScreen";
 import { HelpfulStrategiesScreen } from "../scenes/strategies/HelpfulStrategiesScreen";
 import { StrategyScreen } from "../scenes/strategies/StrategyScreen";
@@ -15,6 +18,9 @@ const SCREENS = {
   WorryDetail: WorryDetailScreen,
   Strategy: StrategyScreen,
   HelpfulStrategies: HelpfulStrategiesScreen,
+  LibraryItem: ItemScreen,
+  LibraryTopic: TopicScreen,
+  LibraryFavourites: FavouritesScreen,
   FlaggedItems: FlaggedItemsScreen,
   Settings: SettingsScreen,
 };

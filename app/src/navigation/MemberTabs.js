@@ -1,9 +1,11 @@
 import { createMaterialTopTabNavigator } from "@react-navigation/material-top-tabs";
+import BookOpen from "lucide-react-native/icons/book-open";
 import Cloud from "lucide-react-native/icons/cloud";
 import House from "lucide-react-native/icons/house";
 import { View } from "react-native";
 
 import { HomeScreen } from "../scenes/home/HomeScreen";
+import { LibraryScreen } from "../scenes/library/LibraryScreen";
 import { WorriesScreen } from "../scenes/worries/WorriesScreen";
 import { TabBar } from "./TabBar";
 
@@ -18,6 +20,7 @@ export function MemberTabs() {
       <Tab.Navigator tabBarPosition="bottom" tabBar={(props) => <TabBar {...props} />} screenOptions={SCREEN_OPTIONS}>
         <Tab.Screen name="Home" component={HomeScreen} options={{ icon: House }} />
         <Tab.Screen name="Worries" component={WorriesScreen} options={{ icon: Cloud }} />
+        <Tab.Screen name="Library" component={LibraryScreen} options={{ icon: BookOpen }} />
       </Tab.Navigator>
     </View>
   );

@@ -91,6 +91,7 @@ export function getTint(avatarColour) {
 
 export const fonts = {
   regular: "SourceSans3_400Regular",
+  italic: "SourceSans3_400Regular_Italic",
   semibold: "SourceSans3_600SemiBold",
   bold: "SourceSans3_700Bold",
 };

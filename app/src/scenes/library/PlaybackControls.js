@@ -1,0 +1,78 @@
+import Pause from "lucide-react-native/icons/pause";
+import Play from "lucide-react-native/icons/play";
+import RotateCcw from "lucide-react-native/icons/rotate-ccw";
+import RotateCw from "lucide-react-native/icons/rotate-cw";
+import { useState } from "react";
+import { View } from "react-native";
+
+import { IconButton } from "../../components/ui/Button";
+import { Slider } from "../../components/ui/Slider";
+import { Text } from "../../components/ui/Text";
+import { formatTimer } from "../../entities/formatting";
+
+const SKIP_SECONDS = 10;
+
+/** A seek bar with skip and play buttons. `children` is one more control, at the end of the row. */
+export function PlaybackControls({ playback, expectedDurationSeconds, children }) {
+  const { isPlaying, isBuffering } = playback.status;
+  // While the thumb is held it follows the finger instead of the player.
+  const [draggedSeconds, setDraggedSeconds] = useState(null);
+  const durationSeconds = playback.status.durationSeconds || expectedDurationSeconds;
+  const positionSeconds = Math.min(draggedSeconds ?? playback.status.positionSeconds, durationSeconds);
+
+  // A screen reader changes the value without a drag.
+  const changePosition = (seconds) => (draggedSeconds === null ? playback.seek(seconds) : setDraggedSeconds(seconds));
+
+  function finishDrag(seconds) {
+    playback.seek(seconds);
+    setDraggedSeconds(null);
+  }
+
+  return (
+    <View className="-mt-2">
+      <Slider
+        label="Position"
+        value={Math.floor(positionSeconds)}
+        valueText={`${formatTimer(positionSeconds)} of ${formatTimer(durationSeconds)}`}
+        minimum={0}
+        maximum={Math.max(1, Math.floor(durationSeconds))}
+        onSlidingStart={setDraggedSeconds}
+        onChange={changePosition}
+        onSlidingComplete={finishDrag}
+      />
+      <View className="-mt-1 flex-row justify-between gap-2">
+        <Text variant="caption" tone="muted">
+          {formatTimer(positionSeconds)}
+        </Text>
+        <Text variant="captionStrong" tone="muted" aria-live="polite">
+          {isBuffering ? "Loading…" : ""}
+        </Text>
+        <Text variant="caption" tone="muted">
+          {formatTimer(durationSeconds)}
+        </Text>
+      </View>
+      <View className="flex-row items-center gap-4">
+        <View className="flex-1" />
+        <IconButton
+          label={`Back ${SKIP_SECONDS} seconds`}
+          icon={RotateCcw}
+          onPress={() => playback.seek(positionSeconds - SKIP_SECONDS)}
+        />
+        <IconButton
+          variant="primary"
+          size={60}
+          isFilled
+          label={isPlaying ? "Pause" : "Play"}
+          icon={isPlaying ? Pause : Play}
+          onPress={isPlaying ? playback.pause : playback.play}
+        />
+        <IconButton
+          label={`Forward ${SKIP_SECONDS} seconds`}
+          icon={RotateCw}
+          onPress={() => playback.seek(positionSeconds + SKIP_SECONDS)}
+        />
+        <View className="flex-1 items-end">{children}</View>
+      </View>
+    </View>
+  );
+}

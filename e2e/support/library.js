@@ -1,0 +1,21 @@
+import { expect } from "@playwright/test";
+
+export async function openLibrary(page) {
+  await page.getByRole("tab", { name: "Library" }).click();
+  await expect(page.getByRole("heading", { name: "Topics" })).toBeVisible();
+}
+
+/** Searches the Library tab for `title` and opens that item. */
+export async function openItem(page, title) {
+  await page.getByRole("searchbox").fill(title);
+  await page.getByRole("button", { name: `${title}, ` }).click();
+}
+
+/** Opens the first item whose row shows `typeLabel`, such as "Video". */
+export async function openFirstItem(page, typeLabel) {
+  await page.getByRole("searchbox").fill(typeLabel);
+  await page
+    .getByRole("button", { name: `, ${typeLabel} · ` })
+    .first()
+    .click();
+}
