@@ -13,7 +13,7 @@ import (
 )
 
 func newContentCommand(environment service.Environment) *cobra.Command {
-	command := &cobra.Command{Use: "content", Short: "Manage the library and the quest templates"}
+	command := newCommandGroup("content", "Manage the library and the quest templates")
 	command.AddCommand(newContentImportCommand(environment))
 	return command
 }

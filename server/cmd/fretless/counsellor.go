@@ -15,7 +15,7 @@ import (
 )
 
 func newCounsellorCommand(environment service.Environment) *cobra.Command {
-	command := &cobra.Command{Use: "counsellor", Short: "Give or take away the counsellor role"}
+	command := newCommandGroup("counsellor", "Give or take away the counsellor role")
 	command.AddCommand(newCounsellorAddCommand(environment), newCounsellorRemoveCommand(environment))
 	return command
 }

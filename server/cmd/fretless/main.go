@@ -36,11 +36,25 @@ func newRootCommand(environment service.Environment) *cobra.Command {
 	root.AddCommand(
 		newContentCommand(environment),
 		newCounsellorCommand(environment),
+		newKeysCommand(environment),
 		newMigrateCommand(environment),
 		newServeCommand(environment),
 		newFinishRestoreCommand(environment),
 	)
 	return root
+}
+
+// newCommandGroup returns a command that only holds subcommands. By default cobra exits with status 0 when such a
+// command gets a missing or mistyped subcommand, which a script would take for success.
+func newCommandGroup(name, description string) *cobra.Command {
+	return &cobra.Command{
+		Use:   name,
+		Short: description,
+		Args:  cobra.NoArgs,
+		RunE: func(command *cobra.Command, _ []string) error {
+			return fmt.Errorf("a subcommand is required: see `%s --help`", command.CommandPath())
+		},
+	}
 }
 
 // withDatabase runs work on a connection pool for DATABASE_URL.

@@ -20,11 +20,14 @@ func (s *Service) DeleteExpiredOpResults(ctx context.Context) error {
 }
 
 // FinishRestore prepares a database restored from a backup. The new epoch makes devices upload what the backup
-// lacks, and all sign-in sessions end because the backup may hold some that were revoked since.
+// lacks, and all sign-in sessions and codes end because the backup may hold some that were revoked or used since.
 func FinishRestore(ctx context.Context, db *postgres.DB) error {
 	return db.WithSystemTx(ctx, func(tx postgres.Tx) error {
 		if err := tx.ResetSyncEpoch(ctx); err != nil {
 			return fmt.Errorf("reset sync epoch: %w", err)
+		}
+		if err := tx.DeleteAllCodes(ctx); err != nil {
+			return fmt.Errorf("delete one-time codes: %w", err)
 		}
 		return tx.DeleteAllSignInSessions(ctx)
 	})

@@ -19,6 +19,7 @@ const (
 	jobTimeout      = 45 * time.Second
 	rescueTimeout   = time.Minute
 	stopTimeout     = 10 * time.Second
+	startRetryDelay = time.Second
 	retentionPeriod = time.Hour
 	// fetchCooldown is short because River sends no notification for a job inserted within it of the previous one,
 	// and someone is waiting for the e-mail.
@@ -29,6 +30,7 @@ const (
 type Runner struct {
 	client       *river.Client[pgx.Tx]
 	workers      *river.Workers
+	logger       *slog.Logger
 	periodicWork map[string]func(context.Context) error
 }
 
@@ -50,7 +52,7 @@ func NewRunner(pool *pgxpool.Pool, logger *slog.Logger) (*Runner, error) {
 	if err != nil {
 		return nil, fmt.Errorf("create job client: %w", err)
 	}
-	runner := &Runner{client: client, workers: workers, periodicWork: map[string]func(context.Context) error{}}
+	runner := &Runner{client: client, workers: workers, logger: logger, periodicWork: map[string]func(context.Context) error{}}
 	AddWorker(runner, river.WorkFunc(runner.workPeriodic))
 	return runner, nil
 }
@@ -80,11 +82,22 @@ func (r *Runner) Insert(ctx context.Context, tx pgx.Tx, args river.JobArgs) erro
 
 // Run works jobs until ctx is cancelled, then waits up to stopTimeout for the running ones.
 func (r *Runner) Run(ctx context.Context) error {
-	if err := r.client.Start(ctx); err != nil && ctx.Err() == nil {
-		return fmt.Errorf("start job client: %w", err)
+	// River reconnects by itself once it has started, but fails to start while the database is unreachable.
+	for {
+		err := r.client.Start(ctx)
+		if err == nil {
+			<-r.client.Stopped()
+		}
+		if ctx.Err() != nil {
+			return nil
+		}
+		r.logger.WarnContext(ctx, "job client failed to start", "error", err)
+		select {
+		case <-ctx.Done():
+			return nil
+		case <-time.After(startRetryDelay):
+		}
 	}
-	<-r.client.Stopped()
-	return nil
 }
 
 type periodicArgs struct {

@@ -63,3 +63,15 @@ func (k *Keyring) Decrypt(ciphertext, associatedData []byte) ([]byte, error) {
 	}
 	return nil, errors.New("no key in ENCRYPTION_KEYS decrypts the ciphertext")
 }
+
+// Reencrypt returns ciphertext encrypted with the first key, or nil if it already is.
+func (k *Keyring) Reencrypt(ciphertext, associatedData []byte) ([]byte, error) {
+	if _, err := k.ciphers[0].Open(nil, nil, ciphertext, associatedData); err == nil {
+		return nil, nil
+	}
+	plaintext, err := k.Decrypt(ciphertext, associatedData)
+	if err != nil {
+		return nil, err
+	}
+	return k.Encrypt(plaintext, associatedData), nil
+}

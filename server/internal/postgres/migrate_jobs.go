@@ -16,15 +16,19 @@ func (db *DB) migrateJobTables(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
-	return db.WithSystemTx(ctx, func(lockTx Tx) error {
-		if _, err := lockTx.Exec(ctx, "SELECT pg_advisory_xact_lock(hashtext('river_migration'))"); err != nil {
-			return fmt.Errorf("lock job migrations: %w", err)
-		}
-		if _, err := migrator.Migrate(ctx, rivermigrate.DirectionUp, nil); err != nil {
-			return fmt.Errorf("apply job migrations: %w", err)
-		}
-		return nil
-	})
+	// The lock has its own connection, so that the migrator can use a pool of any size. Closing it releases the lock.
+	connection, err := pgx.ConnectConfig(ctx, db.Pool.Config().ConnConfig)
+	if err != nil {
+		return fmt.Errorf("connect for the job migration lock: %w", err)
+	}
+	defer connection.Close(ctx)
+	if _, err := connection.Exec(ctx, "SELECT pg_advisory_lock(hashtext('river_migration'))"); err != nil {
+		return fmt.Errorf("lock job migrations: %w", err)
+	}
+	if _, err := migrator.Migrate(ctx, rivermigrate.DirectionUp, nil); err != nil {
+		return fmt.Errorf("apply job migrations: %w", err)
+	}
+	return nil
 }
 
 func (db *DB) hasPendingJobMigrations(ctx context.Context) (bool, error) {
