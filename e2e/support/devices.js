@@ -24,8 +24,11 @@ export async function launchApp(context, backend) {
 /** Turns airplane mode on or off. The app's own files stay available, as on a phone, so `page.reload()` restarts it. */
 export async function setOffline(page, isOffline) {
   const context = page.context();
-  const appFiles = `${new URL(page.url()).origin}/**`;
-  if (isOffline) await context.route(appFiles, async (route) => route.fulfill({ response: await route.fetch() }));
+  const { origin } = new URL(page.url());
+  if (isOffline) {
+    await context.route(`${origin}/**`, async (route) => route.fulfill({ response: await route.fetch() }));
+    // Chromium treats a page that a route served as a public site, which needs this permission to reach a loopback API.
+    await context.grantPermissions(["local-network-access"], { origin });
+  }
   await context.setOffline(isOffline);
-  if (!isOffline) await context.unroute(appFiles);
 }
