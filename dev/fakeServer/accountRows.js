@@ -62,7 +62,8 @@ export function createAccountRows({ getTime }) {
     if (isFinalDelete(stored?.row) || (updatedTime < stored?.updatedTime && !isFinalDelete(fields))) {
       return { status: "superseded", error: null };
     }
-    const row = fields && { ...stored?.row, ...fields, id: payload.id, updated_at: formatUtc(updatedTime) };
+    const updated_at = updatedTime < Date.parse(payload.updated_at) ? formatUtc(updatedTime) : payload.updated_at;
+    const row = fields && { ...stored?.row, ...fields, id: payload.id, updated_at };
     writeVersion(table, payload.id, row, updatedTime);
     return { status: "applied", error: null };
   }

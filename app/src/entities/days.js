@@ -7,7 +7,6 @@ dayjs.extend(utc);
 
 // A day is a calendar date as "YYYY-MM-DD", so days compare as strings. Arithmetic runs in UTC, which has no clock changes.
 const DAY_FORMAT = "YYYY-MM-DD";
-const TIME_FORMAT = "YYYY-MM-DDTHH:mm:ss.SSS";
 
 /** Returns the local day of `time` (epoch milliseconds, a Date or a timestamp). */
 export function getLocalDay(time) {
@@ -45,13 +44,7 @@ export function formatDay(day, template) {
 
 /** Returns RFC 3339 with milliseconds and the device's UTC offset. */
 export function formatTimestamp(time) {
-  return dayjs(time).format(`${TIME_FORMAT}Z`);
-}
-
-/** Returns RFC 3339 with milliseconds at a UTC offset of `offsetHours` whole hours. */
-export function formatTimestampAtOffset(time, offsetHours) {
-  const localTime = dayjs.utc(time).add(offsetHours, "hour").format(TIME_FORMAT);
-  return `${localTime}${offsetHours < 0 ? "-" : "+"}${String(Math.abs(offsetHours)).padStart(2, "0")}:00`;
+  return dayjs(time).format("YYYY-MM-DDTHH:mm:ss.SSSZ");
 }
 
 export function getMillisecondsUntilNextDay(time) {
