@@ -34,7 +34,8 @@ export function createRowWriter({ database, userId, clock, random }) {
   }
 
   function createEditTimestamp(table, id, time) {
-    const previous = database.getLastOp(table, id)?.payload ?? database.tables[table].serverRows.getRecord(id);
+    const { serverRows, tombstones } = database.tables[table];
+    const previous = database.getLastOp(table, id)?.payload ?? serverRows.getRecord(id) ?? tombstones.getRecord(id);
     return getEditTimestamp(time, previous?.updated_at);
   }
 

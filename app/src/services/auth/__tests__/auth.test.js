@@ -8,6 +8,7 @@ import {
   launchSignedInDevice,
 } from "../../../../../dev/testing/testDevice";
 import { leaveUnanswered } from "../../../../../dev/testing/unansweredRequest";
+import { createDataServices } from "../../createDataServices";
 
 const CREDENTIALS = { email: TEST_EMAIL, password: TEST_PASSWORD };
 const OTHER_CREDENTIALS = { email: "alex@example.com", password: "another password" };
@@ -57,7 +58,7 @@ describe("signing in", () => {
   test("retries after 10 s when the response is lost, although the code is used", async () => {
     const server = createFakeServer();
     const fetch = jest.fn(server.fetch);
-    const { services } = await launchDevice({ server, fetch });
+    const { services } = await launchDevice({ server, fetch, createServices: createDataServices });
     await services.auth.register({ nickname: "Sam", age_band: "15-17", email: TEST_EMAIL });
     fetch.mockImplementationOnce((request) => server.fetch(request).then(() => leaveUnanswered(request)));
 
@@ -101,7 +102,10 @@ describe("signing in", () => {
   });
 
   test("never syncs for a counsellor", async () => {
-    const { server } = await launchSignedInDevice({ profile: { role: "counsellor" } });
+    const { server } = await launchSignedInDevice({
+      profile: { role: "counsellor" },
+      createServices: createDataServices,
+    });
 
     await jest.advanceTimersByTimeAsync(60_000);
 
@@ -143,7 +147,7 @@ describe("logging out", () => {
   test("retries a revocation that failed", async () => {
     const server = createFakeServer();
     const fetch = jest.fn(server.fetch);
-    const { services } = await launchSignedInDevice({ server, fetch });
+    const { services } = await launchSignedInDevice({ server, fetch, createServices: createDataServices });
     fetch.mockRejectedValueOnce(new TypeError("Network request failed"));
 
     await services.auth.logOut();

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { createFakeServer } from "../../../../../dev/fakeServer";
 import { TEST_EMAIL, createWorryFields, launchSignedInDevice } from "../../../../../dev/testing/testDevice";
 import { leaveUnanswered } from "../../../../../dev/testing/unansweredRequest";
+import { createDataServices } from "../../createDataServices";
 
 const TODAY = "2027-01-10";
 const MINUTE_MS = 60_000;
@@ -13,7 +14,7 @@ let server;
 
 async function launchMember(options) {
   const fetch = jest.fn(server.fetch);
-  const device = await launchSignedInDevice({ server, fetch, ...options });
+  const device = await launchSignedInDevice({ server, fetch, createServices: createDataServices, ...options });
   fetch.mockClear();
   return { ...device, ...device.services, network: device.platform.network, fetch };
 }
@@ -194,6 +195,20 @@ describe("conflicts", () => {
     await advanceTime(0);
 
     expect(listServerRows("worries")).toMatchObject([{ title: "Newer" }]);
+  });
+
+  test("a row written again after the clock is set back wins over the device's own delete", async () => {
+    let skewMs = 0;
+    const { store } = await launchMember({ getDeviceTime: () => Date.now() + skewMs });
+    const { id } = await store.saveRow("mood_entries", { mood: 2, logged_for: TODAY });
+    await store.deleteRow("mood_entries", id);
+    await advanceTime(1000);
+    skewMs = -MINUTE_MS;
+
+    await store.saveRow("mood_entries", { mood: 4, logged_for: TODAY });
+    await advanceTime(0);
+
+    expect(listServerRows("mood_entries")).toMatchObject([{ mood: 4 }]);
   });
 
   test("a device gets an entry that was made before its last pull and uploaded after it", async () => {
