@@ -84,4 +84,4 @@ async function startBackend({
   }
 }
 
-module.exports = { isInfoLogLine, runServerCommand, startBackend };
+module.exports = { SERVER_BINARY, isInfoLogLine, runServerCommand, startBackend };

@@ -59,7 +59,7 @@ async function startProcess({ name, command, args, cwd, env, readyUrl, onLine })
     await stop();
     throw error;
   }
-  return { name, exited, stop };
+  return { name, pid: child.pid, exited, stop };
 }
 
 module.exports = { runCommand, startProcess };
