@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { formatCount, formatMinutes } from "../../entities/formatting";
+import { formatMinutes } from "../../entities/formatting";
 import { ListRow } from "../ui/ListRow";
 import { getStrategyTile } from "./strategyIcons";
 
@@ -8,14 +8,13 @@ import { getStrategyTile } from "./strategyIcons";
 export function StrategyRow({ strategy, worryId }) {
   const navigation = useNavigation();
   const duration = formatMinutes(strategy.duration_s);
+  const timesText = strategy.helpfulCount === 1 ? "once" : `${strategy.helpfulCount} times`;
   return (
     <ListRow
       isCard
       {...getStrategyTile(strategy)}
       title={strategy.title}
-      subtitle={
-        strategy.helpfulCount > 0 ? `${duration} · helped you ${formatCount(strategy.helpfulCount, "time")}` : duration
-      }
+      subtitle={strategy.helpfulCount > 0 ? `${duration} · helped you ${timesText}` : duration}
       onPress={() => navigation.navigate("Strategy", { itemId: strategy.id, worryId })}
     />
   );

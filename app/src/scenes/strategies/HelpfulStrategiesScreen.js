@@ -17,7 +17,11 @@ export function HelpfulStrategiesScreen({ navigation }) {
   function renderIntro() {
     if (helpfulStrategies.length > 0) {
       return (
-        <Intro avatar={AVATAR} title="Your go-tos" message="These have helped you before. They work offline too." />
+        <Intro
+          avatar={AVATAR}
+          title="What works for me"
+          message="These have helped you before. They work offline too."
+        />
       );
     }
     if (isLoading || !areRatingsLoaded) return <Skeleton />;
@@ -34,7 +38,7 @@ export function HelpfulStrategiesScreen({ navigation }) {
 
   return (
     <Screen
-      title="What works for me"
+      title="What works"
       list={{
         data: helpfulStrategies,
         keyExtractor: ({ id }) => id,
