@@ -87,15 +87,13 @@ func (r *Runner) Run(ctx context.Context) error {
 		err := r.client.Start(ctx)
 		if err == nil {
 			<-r.client.Stopped()
-		}
-		if ctx.Err() != nil {
 			return nil
 		}
-		r.logger.WarnContext(ctx, "job client failed to start", "error", err)
 		select {
 		case <-ctx.Done():
 			return nil
 		case <-time.After(startRetryDelay):
+			r.logger.WarnContext(ctx, "retrying the job client's start", "error", err)
 		}
 	}
 }
