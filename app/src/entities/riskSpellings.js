@@ -1,0 +1,90 @@
+const splitWords = (text) => text.trim().split(/\s+/);
+
+/** Words that are recognised with digits, symbols or repeated letters in them. */
+export const DISGUISED_WORDS = splitWords(`
+  kill killed killing kills die dying dead death suicide suicidal sewerslide unalive kms kys myself self life end
+  hang overdose pills cut cuts cutting harm harmed harming hurt hurting slit wrists selfharm rape raped raping abuse
+  abused abusive abusing molested assault assaulted sexual sexually sex nudes groomed starve starving purge purging
+  anorexia anorexic bulimia bulimic wanna want
+`);
+
+/** Words that add only emphasis. They are dropped, so no phrase contains one. */
+export const FILLER_WORDS = new Set(
+  splitWords(`
+    just jus really rly rlly literally actually honestly seriously genuinely truly simply finally still even already
+    kinda sorta lowkey highkey legit deadass so very totally absolutely completely basically constantly desperately
+    probably definitely fucking fuckin fking fkn fcking freaking frickin effing bloody damn goddamn
+  `),
+);
+
+/** Contractions, slang and misspellings, under the spelling that the phrases use. */
+const VARIANTS = {
+  "i am": "im",
+  "i have": "ive",
+  "i would": "id",
+  "i will": "ill",
+  "i am going to": "imma ima",
+  "it is": "its",
+  "that is": "thats",
+  "there is": "theres",
+  "what is": "whats",
+  "he is": "hes",
+  "she is": "shes",
+  "they are": "theyre",
+  "they would": "theyd",
+  "life is": "lifes",
+  "do not": "dont dnt doesnt",
+  "did not": "didnt",
+  "can not": "cant cannot",
+  "could not": "couldnt",
+  "will not": "wont",
+  "would not": "wouldnt",
+  "should not": "shouldnt",
+  "is not": "isnt aint",
+  "was not": "wasnt werent",
+  "have not": "havent hasnt",
+  "had not": "hadnt",
+  "should have": "shouldve shoulda",
+  "would have": "wouldve",
+  "want to": "wanna wana wanne wantto",
+  "going to": "gonna gunna gona finna",
+  "trying to": "tryna",
+  "got to": "gotta",
+  about: "abt bout",
+  anymore: "anymor anymoar",
+  because: "bc cuz coz cos",
+  die: "diee",
+  dying: "dieing",
+  everyone: "everybody evryone",
+  anyone: "anybody",
+  nobody: "noone",
+  someone: "somebody",
+  goodbye: "goodbyes",
+  kill: "kil",
+  killing: "killin kiling",
+  cutting: "cuttin cuting",
+  thinking: "thinkin",
+  living: "livin",
+  myself: "myslef mysef mysel myselff meself mself myelf mysefl",
+  "kill myself": "killmyself",
+  "self harm": "selfharm selfharmed selfharming selfharms",
+  suicide: `
+    sucide suicde suiside suicid suicied suicude sucicide suecide suacide suiced siucide suidice suicice sucidie
+    suiccide sewerslide sewercide sewicide sooicide suislide seppuku suicides
+  `,
+  suicidal: "sucidal suicdal suisidal suicidial suicidel sucicidal suicial suidical sewerslidal sewercidal",
+  anorexia: "anorexic anerexia anorexya annorexia anarexia anarexic",
+  bulimia: "bulimic bulemia bulemic bullimia",
+  mum: "mom mam mother mummy mommy mama",
+  dad: "father daddy papa",
+  you: "u",
+};
+
+export const WORD_REPLACEMENTS = new Map(
+  Object.entries(VARIANTS).flatMap(([word, variants]) => splitWords(variants).map((variant) => [variant, word])),
+);
+
+/** Cyrillic, Greek and other letters that are drawn like a Latin one. */
+export const LOOK_ALIKE_LETTERS = Object.fromEntries(
+  splitWords("аa сc ԁd еe һh іi јj кk ӏl мm оo рp ѕs тt уy хx αa εe ιi κk νv οo ρp τt υu ıi łl øo ¡i €e"),
+);

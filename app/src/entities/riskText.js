@@ -1,0 +1,66 @@
+import { DISGUISED_WORDS, FILLER_WORDS, LOOK_ALIKE_LETTERS, WORD_REPLACEMENTS } from "./riskSpellings.js";
+
+const INVISIBLE_CHARACTERS = /[\u0300-\u036f\u00ad\u200b-\u200f\u2060\ufe0f\ufeff]/g;
+const APOSTROPHES = /['`\u00b4\u02bc\u2018\u2019\u2032]/g;
+const SPELLED_OUT_WORD = /\b[a-z0-9](?:[ ._-][a-z0-9]\b){2,}/g;
+/** A word, with any symbols that stand for letters, or the punctuation that ends a clause. */
+const TOKEN = /[a-z0-9@$](?:[a-z0-9@$]|[!*#|]{1,4}[a-z0-9])*|[.,;:!?()]/g;
+const CLAUSE_END = /^[.,;:!?()]$/;
+const MAX_DISGUISED_LENGTH = 40;
+
+const LETTER_BY_SYMBOL = { 0: "o", 1: "i", 3: "e", 4: "a", 5: "s", 7: "t", "@": "a", $: "s", "!": "i", "|": "i" };
+
+/** Ignores what a disguise changes: repeated letters, and the difference between "i" and "l". */
+function getSkeleton(word) {
+  return word.replace(/l/g, "i").replace(/(.)\1+/g, "$1");
+}
+
+const WORD_BY_SKELETON = new Map(DISGUISED_WORDS.map((word) => [getSkeleton(word), word]));
+
+function findMaskedWord(word) {
+  const pattern = new RegExp(`^${word.replace(/[^a-z]/g, ".")}$`);
+  return DISGUISED_WORDS.find((candidate) => pattern.test(candidate));
+}
+
+/** Reads "k!ll", "d1e", "su*cide" and "dieeee". An ordinary word is returned unchanged. */
+function undisguiseWord(word) {
+  const isDisguised = /[a-z]/.test(word) && /[^a-z]|(.)\1\1/.test(word);
+  if (!isDisguised || word.length > MAX_DISGUISED_LENGTH) return word.replace(/\W+/g, " ").trim();
+  const letters = word.replace(/[^a-z]/g, (symbol) => LETTER_BY_SYMBOL[symbol] ?? symbol);
+  const knownWord = WORD_BY_SKELETON.get(getSkeleton(letters)) ?? findMaskedWord(word);
+  if (knownWord) return knownWord;
+  // A leading number is a quantity, as in "5kms".
+  if (/^\d/.test(word)) return word.replace(/^\d+/, "$& ").replace(/\W+/g, " ").trim();
+  return letters.replace(/\W+/g, " ").trim();
+}
+
+/** Joins "k m s" and "s.u.i.c.i.d.e". The words "i" and "a" can precede such a run. */
+function joinSpelledOutWord(run) {
+  const word = run.replace(/[ ._-]/g, "");
+  return /^[ia] /.test(run) && DISGUISED_WORDS.includes(word.slice(1)) ? `${word[0]} ${word.slice(1)}` : word;
+}
+
+function normaliseToken(token) {
+  if (CLAUSE_END.test(token)) return ".";
+  const word = undisguiseWord(token);
+  return FILLER_WORDS.has(word) ? "" : (WORD_REPLACEMENTS.get(word) ?? word);
+}
+
+/**
+ * Returns the words of `text` in one spelling, separated by single spaces, with "." for each clause boundary.
+ * "I just wanna d1e!" becomes " . i want to die . ".
+ */
+export function normaliseRiskText(text) {
+  const letters = text
+    .replace(APOSTROPHES, "")
+    .normalize("NFKD")
+    .toLowerCase()
+    .replace(INVISIBLE_CHARACTERS, "")
+    .replace(/[\u0080-\uffff]/g, (character) => LOOK_ALIKE_LETTERS[character] ?? " ")
+    .replace(SPELLED_OUT_WORD, joinSpelledOutWord);
+  const words = [".", ...(letters.match(TOKEN) ?? []).map(normaliseToken).filter(Boolean), "."];
+  return ` ${words.filter((word, index) => word !== "." || words[index - 1] !== ".").join(" ")} `
+    .replace(/ (my|him|her|your) (self|slef)(?= )/g, " $1self")
+    .replace(/ any (more|longer)(?= )/g, " anymore")
+    .replace(/ no one(?= )/g, " nobody");
+}
