@@ -43,19 +43,21 @@ export function createSupportCardService({ store, drafts, storage }) {
     draftKeys.forEach((draftKey) => markHandled(draftKey, risks));
   }
 
-  async function findDraftRow({ table, draftPrefix, keyField }, draftKey) {
-    // If the table cannot be read, the draft is compared with the rows in memory, which errs towards showing the card.
-    await store.runTransaction([table], () => {}).catch(() => {});
+  function findDraftRow(draftKey) {
+    const { table, draftPrefix, keyField } = getDraftSource(draftKey);
     return store.getRows(table).find((row) => draftPrefix + row[keyField] === draftKey);
   }
 
-  async function checkDraft(draftKey, draft) {
+  /** `originalRow` is the draft's row when its editor opened, for the case that the row has since been deleted. */
+  async function checkDraft(draftKey, draft, originalRow) {
     const source = getDraftSource(draftKey);
     const risks = findRisks(draft);
-    const row = risks.length > 0 ? await findDraftRow(source, draftKey) : undefined;
+    // If the table cannot be loaded, the draft is compared with the rows in memory, which errs towards showing the card.
+    if (risks.length > 0) await store.runTransaction([source.table], () => {}).catch(() => {});
     await loading;
     if (!isEnabled) return;
-    raiseCard(risks, [...listFingerprints(findRowRisks(source, row)), ...getHandled(draftKey)]);
+    const rowRisks = risks.length > 0 ? findRowRisks(source, findDraftRow(draftKey) ?? originalRow) : [];
+    raiseCard(risks, [...listFingerprints(rowRisks), ...getHandled(draftKey)]);
     if (drafts.getValue(draftKey) !== undefined) markHandled(draftKey, risks);
     else if (getHandled(draftKey).length > 0) cache.removeValue(HANDLED_PREFIX + draftKey);
   }
@@ -91,6 +93,7 @@ export function createSupportCardService({ store, drafts, storage }) {
      */
     watchDraft(draftKey) {
       if (!getDraftSource(draftKey)) return undefined;
+      const originalRow = findDraftRow(draftKey);
       let lastDraft = drafts.getValue(draftKey);
       const unsubscribe = drafts.state.subscribe(({ values }) => {
         lastDraft = values[draftKey] ?? lastDraft;
@@ -99,7 +102,7 @@ export function createSupportCardService({ store, drafts, storage }) {
       return () => {
         unsubscribe();
         openDraftKeys.delete(draftKey);
-        checkDraft(draftKey, lastDraft);
+        checkDraft(draftKey, lastDraft, originalRow);
       };
     },
 
