@@ -9,7 +9,8 @@ import { View } from "react-native";
 import { AppProviders } from "./AppProviders";
 import { useStartUp } from "./hooks/useStartUp";
 import { RootNavigator } from "./navigation/RootNavigator";
-import { StartUpFailureScreen } from "./scenes/startUp/StartUpFailureScreen";
+import { ErrorBoundary } from "./scenes/startUp/ErrorBoundary";
+import { FailureScreen } from "./scenes/startUp/FailureScreen";
 import { createServices } from "./services/createServices";
 
 /** @param {{platform: object, apiUrl: string}} props `platform` holds the phone's adapters or their stand-ins */
@@ -25,8 +26,19 @@ export function App({ platform, apiUrl }) {
 
   function renderContent() {
     if (status === "starting" || !(areFontsLoaded || fontError)) return <View className="flex-1 bg-header" />;
-    return status === "failed" ? <StartUpFailureScreen onRetry={retry} /> : <RootNavigator />;
+    if (status === "started") return <RootNavigator />;
+    return (
+      <FailureScreen
+        title="Fretless couldn’t open"
+        message="It’s nothing you did. If your phone is full, free up some space first."
+        onRetry={retry}
+      />
+    );
   }
 
-  return <AppProviders services={services}>{renderContent()}</AppProviders>;
+  return (
+    <AppProviders services={services}>
+      <ErrorBoundary onError={services.crashLog.recordError}>{renderContent()}</ErrorBoundary>
+    </AppProviders>
+  );
 }

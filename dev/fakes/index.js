@@ -14,6 +14,7 @@ import { createFakeScreenPrivacy } from "./screenPrivacy";
 import { createFakeSecureStore } from "./secureStore";
 import { createFakeSharing } from "./sharing";
 import { createFakeSound } from "./sound";
+import { createFakeUncaughtErrors } from "./uncaughtErrors";
 
 function rejectSocket(url) {
   throw new Error(`no socket server for url "${url}": pass openSocket to createFakePlatform`);
@@ -49,6 +50,7 @@ export function createFakePlatform(overrides = {}) {
     secureStore: createFakeSecureStore(),
     sharing: createFakeSharing(files),
     sound: createFakeSound(),
+    uncaughtErrors: createFakeUncaughtErrors(),
     ...overrides,
 
     restart() {

@@ -9,6 +9,7 @@ import { createFakeHaptics } from "../fakes/haptics";
 import { createFakeKeepAwake } from "../fakes/keepAwake";
 import { createFakeLinking } from "../fakes/linking";
 import { createFakeScreenPrivacy } from "../fakes/screenPrivacy";
+import { createFakeUncaughtErrors } from "../fakes/uncaughtErrors";
 import { DateTimePicker } from "./DateTimePicker";
 import { createBrowserFiles } from "./files";
 import { createBrowserNetwork } from "./network";
@@ -45,6 +46,7 @@ export function createBrowserPlatform() {
     secureStore,
     sharing: createBrowserSharing(files),
     sound: createSound(),
+    uncaughtErrors: createFakeUncaughtErrors(),
   };
   return window.fretlessPlatform;
 }

@@ -1,7 +1,8 @@
 // Ordinary uses of words in the other lists. They are removed before those lists are matched, so each must be narrow.
 // The notation is described in riskPattern.js.
 
-const NUMBER = "(#|one|two|three|four|five|six|seven|eight|nine|ten|twenty|hundred|thousand|few|many|several|some|more)";
+const NUMBER =
+  "(#|one|two|three|four|five|six|seven|eight|nine|ten|twenty|hundred|thousand|few|many|several|some|more)";
 const ACCIDENT =
   "(shaving|cooking|chopping|baking|ironing|playing|skating|by accident|accidentally|(while|when) (shaving|cooking|chopping|playing|making|running)|(on|with) (the|a|some|my) (oven|stove|pan|iron|kettle|paper|can|tin|straightener*|toaster)|(at|in|during) [the] (training|practice|football|soccer|netball|basketball|rugby|gym|pe|sport))";
 

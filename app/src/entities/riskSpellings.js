@@ -86,5 +86,7 @@ export const WORD_REPLACEMENTS = new Map(
 
 /** Cyrillic, Greek and other letters that are drawn like a Latin one. */
 export const LOOK_ALIKE_LETTERS = Object.fromEntries(
-  splitWords("аa сc ԁd еe һh іi јj кk ӏl мm оo рp ѕs тt уy хx αa εe ιi κk νv οo ρp τt υu ıi łl øo ¡i €e"),
+  splitWords("аa сc ԁd еe һh іi јj кk ӏl мm оo рp ѕs тt уy хx αa εe ιi κk νv οo ρp τt υu ıi łl øo ¡i €e").map(
+    (pair) => [...pair],
+  ),
 );

@@ -1,6 +1,12 @@
+import { SupportCard } from "../components/support/SupportCard";
+import { AppLockPinScreen } from "../scenes/appLock/AppLockPinScreen";
+import { AppLockScreen } from "../scenes/appLock/AppLockScreen";
+import { CrashLogScreen } from "../scenes/crashLog/CrashLogScreen";
 import { FavouritesScreen } from "../scenes/library/FavouritesScreen";
 import { ItemScreen } from "../scenes/library/ItemScreen";
 import { TopicScreen } from "../scenes/library/TopicScreen";
+import { SafetyPlanEditorScreen } from "../scenes/safetyPlan/SafetyPlanEditorScreen";
+import { SafetyPlanScreen } from "../scenes/safetyPlan/SafetyPlanScreen";
 import { SettingsScreen } from "../scenes/settings/SettingsScreen";
 import { HelpfulStrategiesScreen } from "../scenes/strategies/HelpfulStrategiesScreen";
 import { StrategyScreen } from "../scenes/strategies/StrategyScreen";
@@ -21,10 +27,20 @@ const SCREENS = {
   LibraryItem: ItemScreen,
   LibraryTopic: TopicScreen,
   LibraryFavourites: FavouritesScreen,
+  SafetyPlan: SafetyPlanScreen,
+  SafetyPlanEditor: SafetyPlanEditorScreen,
+  AppLock: AppLockScreen,
+  AppLockPin: AppLockPinScreen,
+  CrashLog: CrashLogScreen,
   FlaggedItems: FlaggedItemsScreen,
   Settings: SettingsScreen,
 };
 
 export function MemberNavigator() {
-  return <AppStack screens={SCREENS} />;
+  return (
+    <>
+      <AppStack screens={SCREENS} />
+      <SupportCard />
+    </>
+  );
 }

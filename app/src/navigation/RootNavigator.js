@@ -2,9 +2,11 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/
 
 import { SheetHost } from "../components/ui/SheetHost";
 import { useTheme } from "../context/ThemeContext";
+import { useScreenPrivacy } from "../hooks/useAppLock";
 import { useAuth } from "../hooks/useAuth";
 import { useProfile } from "../hooks/useRows";
 import { useServiceInfoRefresh } from "../hooks/useServiceInfo";
+import { LockScreen } from "../scenes/appLock/LockScreen";
 import { CreateAccountScreen } from "../scenes/auth/CreateAccountScreen";
 import { EnterCodeScreen } from "../scenes/auth/EnterCodeScreen";
 import { SecondStepScreen } from "../scenes/auth/SecondStepScreen";
@@ -12,6 +14,7 @@ import { SignInScreen } from "../scenes/auth/SignInScreen";
 import { WelcomeScreen } from "../scenes/auth/WelcomeScreen";
 import { OnboardingScreen } from "../scenes/onboarding/OnboardingScreen";
 import { AppStack } from "./AppStack";
+import { LockGate } from "./LockGate";
 import { MemberNavigator } from "./MemberNavigator";
 
 const SIGNED_OUT_SCREENS = {
@@ -33,17 +36,33 @@ function getNavigatorName(status, profile) {
   return profile.stage ? "member" : "onboarding";
 }
 
-export function RootNavigator() {
+function NavigationRoot({ children }) {
   const { colours, isDark } = useTheme();
-  const navigatorName = getNavigatorName(useAuth().status, useProfile());
-  useServiceInfoRefresh();
-
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
   const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colours.background } };
   return (
-    // The key discards the navigation state, and any route parameter in it, when the account changes.
-    <NavigationContainer key={navigatorName} theme={theme} documentTitle={{ enabled: false }}>
-      <SheetHost>{NAVIGATORS[navigatorName]}</SheetHost>
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      <SheetHost>{children}</SheetHost>
     </NavigationContainer>
+  );
+}
+
+// The lock has its own navigation state and sheets, so nothing opened from it can reach a member's screen.
+const LOCKED_CONTENT = (
+  <NavigationRoot>
+    <AppStack screens={{ Lock: LockScreen }} />
+  </NavigationRoot>
+);
+
+export function RootNavigator() {
+  const navigatorName = getNavigatorName(useAuth().status, useProfile());
+  useServiceInfoRefresh();
+  useScreenPrivacy();
+
+  return (
+    // The key discards the navigation state, and any route parameter in it, when the account changes.
+    <LockGate key={navigatorName} lockedContent={LOCKED_CONTENT}>
+      <NavigationRoot>{NAVIGATORS[navigatorName]}</NavigationRoot>
+    </LockGate>
   );
 }

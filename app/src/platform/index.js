@@ -17,6 +17,7 @@ import { screenPrivacy } from "./screenPrivacy";
 import { secureStore } from "./secureStore";
 import { sharing } from "./sharing";
 import { createSound } from "./sound";
+import { uncaughtErrors } from "./uncaughtErrors";
 
 /** Returns the phone's adapters. Each adapter's file documents its interface. */
 export function createPlatform({ apiUrl }) {
@@ -40,5 +41,6 @@ export function createPlatform({ apiUrl }) {
     secureStore,
     sharing,
     sound: createSound(),
+    uncaughtErrors,
   };
 }

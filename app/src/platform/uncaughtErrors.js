@@ -1,5 +1,3 @@
-/* global ErrorUtils */
-
 export const uncaughtErrors = {
   /**
    * Calls `listener(error)` for each exception outside rendering, and awaits it before React Native's own handler,

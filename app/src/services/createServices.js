@@ -1,6 +1,9 @@
+import { createAppLockService } from "./appLock/appLockService";
 import { createContentService } from "./content/contentService";
+import { createCrashLog } from "./crashLog/crashLog";
 import { createDataServices } from "./createDataServices";
 import { createServiceInfo } from "./serviceInfo/serviceInfo";
+import { createSupportCardService } from "./supportCard/supportCardService";
 
 /**
  * The composition root. A feature service is created here from the data services, and subscribes to account changes
@@ -8,7 +11,7 @@ import { createServiceInfo } from "./serviceInfo/serviceInfo";
  */
 export function createServices({ platform, apiUrl, fetch, getDeviceTime }) {
   const dataServices = createDataServices({ platform, apiUrl, fetch, getDeviceTime });
-  const { api, auth, store, preferences, accountStorage } = dataServices;
+  const { api, auth, store, clock, drafts, deviceStorage, preferences, accountStorage } = dataServices;
 
   auth.addListener("wipe", () => platform.notifier.cancel());
   auth.addListener("wipe", () => platform.files.removeAll());
@@ -19,10 +22,25 @@ export function createServices({ platform, apiUrl, fetch, getDeviceTime }) {
 
   const serviceInfo = createServiceInfo({ api, auth, preferences });
 
+  const supportCard = createSupportCardService({ store, drafts, storage: accountStorage });
+  auth.addListener("signIn", supportCard.enable);
+  auth.addListener("signOut", supportCard.disable);
+
+  const appLock = createAppLockService({ auth, clock, platform });
+  const crashLog = createCrashLog({ deviceStorage, clock, platform });
+
+  async function start() {
+    crashLog.start();
+    await appLock.start();
+    await dataServices.start();
+  }
+
   function stop() {
+    crashLog.stop();
+    appLock.stop();
     content.disable();
     dataServices.stop();
   }
 
-  return { platform, ...dataServices, content, serviceInfo, stop };
+  return { platform, ...dataServices, content, serviceInfo, supportCard, appLock, crashLog, start, stop };
 }

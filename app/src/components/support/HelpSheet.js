@@ -45,8 +45,20 @@ export function HelpSheet({ onClose }) {
         <View className="gap-2">
           {hasMemberScreens && (
             <>
-              <Button variant="secondary" isCompact icon={MessageCircle} label={chatLabel} onPress={closeAndOpen(openChat)} />
-              <Button variant="accent" isCompact icon={Shield} label="Open my safety plan" onPress={closeAndOpen(openSafetyPlan)} />
+              <Button
+                variant="secondary"
+                isCompact
+                icon={MessageCircle}
+                label={chatLabel}
+                onPress={closeAndOpen(openChat)}
+              />
+              <Button
+                variant="accent"
+                isCompact
+                icon={Shield}
+                label="Open my safety plan"
+                onPress={closeAndOpen(openSafetyPlan)}
+              />
             </>
           )}
           <View className="flex-row flex-wrap gap-2">

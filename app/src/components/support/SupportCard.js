@@ -8,6 +8,7 @@ import { useStore } from "zustand";
 
 import { useServices } from "../../context/ServicesContext";
 import { HELPLINE_DIRECTORY_URL } from "../../entities/helplines";
+import { useAppLock } from "../../hooks/useAppLock";
 import { useHelplines } from "../../hooks/useHelplines";
 import { Avatar } from "../avatar/Avatar";
 import { Button } from "../ui/Button";
@@ -91,7 +92,12 @@ function SupportSheet({ kind, onAcknowledge }) {
       <View className="gap-2.5">
         <ContactButtons />
         <Button variant="secondary" icon={MessageCircle} label={chatLabel} onPress={acknowledgeAndOpen(openChat)} />
-        <Button variant="accent" icon={Shield} label="Open my safety plan" onPress={acknowledgeAndOpen(openSafetyPlan)} />
+        <Button
+          variant="accent"
+          icon={Shield}
+          label="Open my safety plan"
+          onPress={acknowledgeAndOpen(openSafetyPlan)}
+        />
         <EmergencyButton />
         <Button variant="link" isCompact label="I’ve seen this" onPress={onAcknowledge} />
       </View>
@@ -103,5 +109,6 @@ function SupportSheet({ kind, onAcknowledge }) {
 export function SupportCard() {
   const { supportCard } = useServices();
   const kind = useStore(supportCard.state, ({ values }) => values.pending);
-  return kind ? <SupportSheet kind={kind} onAcknowledge={supportCard.acknowledge} /> : null;
+  const { isLocked } = useAppLock();
+  return kind && !isLocked ? <SupportSheet kind={kind} onAcknowledge={supportCard.acknowledge} /> : null;
 }

@@ -7,7 +7,7 @@ export function useContactActions() {
   const { linking } = useServices().platform;
 
   async function openUrl(url, failureMessage) {
-    if (!(await linking.openUrl(url))) showToast(failureMessage, "error");
+    if (!(await linking.openUrl(url))) showToast(failureMessage, "error", { isPublic: true });
   }
 
   return {

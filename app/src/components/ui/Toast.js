@@ -31,8 +31,20 @@ export function ToastHost() {
   return <Toast config={renderers} topOffset={insets.top + HEADER_CLEARANCE} />;
 }
 
-/** @param {"success" | "error"} [kind] */
-export function showToast(message, kind = "success") {
+let areToastsMuted = false;
+
+/** The app lock mutes toasts, because the hidden screens can still raise one. */
+export function setToastsMuted(isMuted) {
+  areToastsMuted = isMuted;
+  if (isMuted) Toast.hide();
+}
+
+/**
+ * @param {"success" | "error"} [kind]
+ * @param {{isPublic?: boolean}} [options] `isPublic` shows the toast while the app is locked too
+ */
+export function showToast(message, kind = "success", { isPublic = false } = {}) {
+  if (areToastsMuted && !isPublic) return;
   Toast.show({
     type: kind,
     text1: message,

@@ -17,7 +17,11 @@ import { useServices } from "../../context/ServicesContext";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 
 function CrashCard({ entry: { time, name, frames, componentNames } }) {
-  const details = [name, ...frames.map((frame) => `at ${frame}`), ...componentNames.map((component) => `in ${component}`)];
+  const details = [
+    name,
+    ...frames.map((frame) => `at ${frame}`),
+    ...componentNames.map((component) => `in ${component}`),
+  ];
   return (
     <Card className="gap-2">
       <Heading variant="cardTitle">{dayjs(time).format("D MMM YYYY, h:mm a")}</Heading>
@@ -49,7 +53,13 @@ export function CrashLogScreen() {
   );
 
   const footer = (isUnreadable || entries?.length > 0) && (
-    <Button variant="secondary" icon={Trash} label="Clear crash details" isLoading={clear.isPending} onPress={clear.run} />
+    <Button
+      variant="secondary"
+      icon={Trash}
+      label="Clear crash details"
+      isLoading={clear.isPending}
+      onPress={clear.run}
+    />
   );
   return (
     <Screen title="Crash details" footer={footer}>
@@ -60,7 +70,9 @@ export function CrashLogScreen() {
       />
       {isUnreadable && <Notice kind="error" message="We couldn’t read the crash details. Clear them to start again." />}
       {!entries && !isUnreadable && <Skeleton />}
-      {entries?.length === 0 && <EmptyState title="No crashes" message="If Fretless ever stops working, the details show up here." />}
+      {entries?.length === 0 && (
+        <EmptyState title="No crashes" message="If Fretless ever stops working, the details show up here." />
+      )}
       {entries?.map((entry, index) => (
         <CrashCard key={index} entry={entry} />
       ))}

@@ -8,7 +8,9 @@ import { LIMITS } from "../../entities/generated/contract";
 import { countCodePoints } from "../../entities/text";
 
 function getLengthError(text, { maxLength }) {
-  return countCodePoints(text) > maxLength ? `That’s a bit long. Only the first ${maxLength} characters are saved.` : undefined;
+  return countCodePoints(text) > maxLength
+    ? `That’s a bit long. Only the first ${maxLength} characters are saved.`
+    : undefined;
 }
 
 export function LineField({ label, value, isNew, onChange, onRemove }) {

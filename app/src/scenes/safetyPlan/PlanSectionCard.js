@@ -33,7 +33,12 @@ function PlanContact({ contact: { name, phone } }) {
       </View>
       {isDialable(phone) && (
         <>
-          <IconButton label={`Text ${displayName}`} icon={MessageSquareText} variant="card" onPress={() => startText(phone)} />
+          <IconButton
+            label={`Text ${displayName}`}
+            icon={MessageSquareText}
+            variant="card"
+            onPress={() => startText(phone)}
+          />
           <IconButton label={`Call ${displayName}`} icon={Phone} variant="primary" onPress={() => startCall(phone)} />
         </>
       )}
@@ -52,7 +57,11 @@ export function PlanSectionCard({ section, entries, onEdit }) {
       </View>
       <Text tone="muted">{section.reminder}</Text>
       {entries.map((entry, index) =>
-        section.field === "contacts" ? <PlanContact key={index} contact={entry} /> : <PlanLine key={index} line={entry} />,
+        section.field === "contacts" ? (
+          <PlanContact key={index} contact={entry} />
+        ) : (
+          <PlanLine key={index} line={entry} />
+        ),
       )}
     </Card>
   );

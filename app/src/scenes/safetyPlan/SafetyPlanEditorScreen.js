@@ -15,13 +15,20 @@ import { PLAN_SECTIONS } from "./planSections";
 import { usePlanEntries } from "./usePlanEntries";
 
 const LINE_KIND = { Fields: LineField, blankValue: "", getStorableValues: getStorableLines };
-const CONTACT_KIND = { Fields: ContactFields, blankValue: { name: "", phone: "" }, getStorableValues: getStorableContacts };
+const CONTACT_KIND = {
+  Fields: ContactFields,
+  blankValue: { name: "", phone: "" },
+  getStorableValues: getStorableContacts,
+};
 
 function SectionEditor({ sectionIndex, navigation }) {
   const { field, title, icon, colour, question, ideas = [] } = PLAN_SECTIONS[sectionIndex];
   const nextSection = PLAN_SECTIONS[sectionIndex + 1];
   const { Fields, ...kind } = field === "contacts" ? CONTACT_KIND : LINE_KIND;
-  const { entries, error, addBlankEntry, addEntry, changeEntry, removeEntry, retrySave } = usePlanEntries({ field, ...kind });
+  const { entries, error, addBlankEntry, addEntry, changeEntry, removeEntry, retrySave } = usePlanEntries({
+    field,
+    ...kind,
+  });
   const isFull = entries.length >= MAX_ENTRY_COUNT;
   const unusedIdeas = ideas.filter((idea) => !entries.some(({ value }) => value === idea));
   const progressText = `Part ${sectionIndex + 1} of ${PLAN_SECTIONS.length}`;
@@ -33,7 +40,12 @@ function SectionEditor({ sectionIndex, navigation }) {
     </>
   ) : (
     <View className="flex-row gap-2">
-      <Button label="Done" variant={nextSection ? "secondary" : "primary"} onPress={navigation.goBack} className="flex-1" />
+      <Button
+        label="Done"
+        variant={nextSection ? "secondary" : "primary"}
+        onPress={navigation.goBack}
+        className="flex-1"
+      />
       {nextSection && (
         <Button label="Next" onPress={() => navigation.setParams({ field: nextSection.field })} className="flex-1" />
       )}
@@ -46,7 +58,7 @@ function SectionEditor({ sectionIndex, navigation }) {
         <Text variant="caption" tone="muted">
           {progressText} · Saves as you type
         </Text>
-        <ProgressBar label={progressText} progress={(sectionIndex + 1) / PLAN_SECTIONS.length} />
+        <ProgressBar label={progressText} fraction={(sectionIndex + 1) / PLAN_SECTIONS.length} />
       </View>
       <View className="flex-row items-center gap-3">
         <IconTile icon={icon} colour={colour} />
@@ -71,7 +83,14 @@ function SectionEditor({ sectionIndex, navigation }) {
             This part is full. Remove one to add another.
           </Text>
         ) : (
-          <Button variant="link" isCompact icon={Plus} label={entries.length > 0 ? "Add another" : "Add one"} onPress={addBlankEntry} className="-ml-4 self-start" />
+          <Button
+            variant="link"
+            isCompact
+            icon={Plus}
+            label={entries.length > 0 ? "Add another" : "Add one"}
+            onPress={addBlankEntry}
+            className="-ml-4 self-start"
+          />
         )}
       </View>
       {!isFull && unusedIdeas.length > 0 && (

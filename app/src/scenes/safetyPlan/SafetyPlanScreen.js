@@ -34,7 +34,9 @@ export function SafetyPlanScreen({ navigation }) {
   const isEditable = hasSynced || Boolean(plan);
   const editSection = ({ field }) => navigation.navigate("SafetyPlanEditor", { field });
 
-  const footer = isEmpty && isEditable && <Button label="Start my plan" onPress={() => editSection(PLAN_SECTIONS[0])} />;
+  const footer = isEmpty && isEditable && (
+    <Button label="Start my plan" onPress={() => editSection(PLAN_SECTIONS[0])} />
+  );
   return (
     <Screen title="My safety plan" footer={footer}>
       <Intro avatar={AVATAR} {...(isEmpty ? INTROS.empty : INTROS.filled)} />

@@ -94,7 +94,13 @@ export function createAppLockService({ auth, clock, platform: { secureStore, ran
       runSerially(() => {
         state.setState({ isUnlocked: appState.isActive() });
         const { userId } = auth.state.getState();
-        return saveSettings({ ...DEFAULT_OPTIONS, ...getSettings(), ...NO_FAILURES, userId, pinHash: createPinHash(pin, random) });
+        return saveSettings({
+          ...DEFAULT_OPTIONS,
+          ...getSettings(),
+          ...NO_FAILURES,
+          userId,
+          pinHash: createPinHash(pin, random),
+        });
       }),
 
     /** @param {{isBiometricsEnabled?: boolean, timeoutMs?: number}} options */

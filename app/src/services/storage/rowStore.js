@@ -1,7 +1,7 @@
 import { createStore } from "zustand/vanilla";
 import { AppError } from "../../entities/AppError";
 import { ENUMS } from "../../entities/generated/contract";
-import { GENERATED_TIMESTAMP } from "../../entities/rows";
+import { GENERATED_TIMESTAMP, getNaturalKeyId } from "../../entities/rows";
 import { createLocalDatabase } from "./localDatabase";
 import { createRowWriter } from "./rowWriter";
 import { createSerialQueue } from "./serialQueue";
@@ -27,6 +27,7 @@ export function createRowStore({ storage, clock, random }) {
   const runSerially = createSerialQueue();
   const changeEvents = createStore(() => ({}));
   const editEvents = createStore(() => ({}));
+  const saveListeners = new Set();
   let account = null;
   let queueSummary = null;
 
@@ -51,6 +52,15 @@ export function createRowStore({ storage, clock, random }) {
     const result = await runTransaction(tables, ({ writer }) => edit(writer));
     editEvents.setState({});
     return result;
+  }
+
+  function saveRow(table, fields) {
+    return runEdit([table], async (writer) => {
+      const previousRow = account.database.getRow(table, fields.id ?? getNaturalKeyId(table, account.userId, fields));
+      const row = await writer.saveRow(table, fields);
+      saveListeners.forEach((listener) => listener({ table, row, previousRow }));
+      return row;
+    });
   }
 
   function summariseQueue() {
@@ -99,6 +109,9 @@ export function createRowStore({ storage, clock, random }) {
     subscribe: changeEvents.subscribe,
     subscribeToEdits: editEvents.subscribe,
 
+    /** Calls `listener({table, row, previousRow})` after each `saveRow`, and never for a row that arrives by sync. */
+    addSaveListener: (listener) => saveListeners.add(listener),
+
     /** Returns the rows in no particular order. The array is stable until a row changes, and must not be mutated. */
     getRows: (table) => account?.database.getRows(table) ?? NO_ROWS,
     getRow: (table, id) => account?.database.getRow(table, id) ?? null,
@@ -109,7 +122,7 @@ export function createRowStore({ storage, clock, random }) {
     getQueueSummary: () => (queueSummary ??= summariseQueue()),
 
     /** Merges `fields` into the row that `fields.id` or the natural key names, or creates it. Resolves with the row. */
-    saveRow: (table, fields) => runEdit([table], (writer) => writer.saveRow(table, fields)),
+    saveRow,
 
     /** Also deletes the row's ratings or checks, and unlinks its moods and strategy ratings. */
     deleteRow: (table, id) => runEdit([table], (writer) => writer.deleteRow(table, id)),

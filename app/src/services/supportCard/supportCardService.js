@@ -62,7 +62,7 @@ export function createSupportCardService({ store, drafts, storage }) {
     else if (getHandled(draftKey).length > 0) cache.removeValue(HANDLED_PREFIX + draftKey);
   }
 
-  store.subscribeToSaves(checkSavedRow);
+  store.addSaveListener(checkSavedRow);
 
   return {
     state: cache.state,
