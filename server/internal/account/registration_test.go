@@ -134,3 +134,17 @@ func TestResponsesDoNotRevealWhetherAnAddressHasAnAccount(t *testing.T) {
 	f.requireNoMail(unknown)
 	requireSameResponse("/auth/register", object{"nickname": "Sam", "age_band": "15-17"})
 }
+
+func TestMinimumAgeRefusesAChangeOfBandButNotAnExistingMembersOtherEdits(t *testing.T) {
+	f := startFixture(t)
+	path := testserver.WriteServiceConfig(t, object{"minimum_age": 18})
+	f.member.URL = f.StartReplica(t, testserver.Settings{"SERVICE_CONFIG_PATH": path}).URL
+	editProfile := func(fields object) testserver.Response {
+		return f.member.Send(t, "PATCH", "/profiles/"+f.member.UserID.String(), fields)
+	}
+
+	requireFieldError(t, editProfile(object{"age_band": "12-14"}), 422, "below_minimum_age", "age_band")
+	requireStatus(t, editProfile(object{"nickname": "Sammy"}), 200)
+	requireStatus(t, editProfile(object{"age_band": "18-25"}), 200)
+	requireFieldError(t, editProfile(object{"age_band": "15-17"}), 422, "below_minimum_age", "age_band")
+}

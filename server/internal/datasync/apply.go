@@ -12,6 +12,9 @@ import (
 // applyOperations resolves operations in order, writes the outcome, and returns a result for each, without its ID.
 // The member must be locked.
 func (m *memberTx) applyOperations(ctx context.Context, operations []operation) ([]api.OpResult, error) {
+	if err := m.rejectUnderageChanges(ctx, operations); err != nil {
+		return nil, err
+	}
 	knownResults, err := m.loadOpResults(ctx, operations)
 	if err != nil {
 		return nil, err

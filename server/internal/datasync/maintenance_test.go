@@ -8,6 +8,7 @@ import (
 
 	"fretless/internal/datasync"
 	"fretless/internal/keyring"
+	"fretless/internal/serviceconfig"
 	"fretless/internal/testserver"
 )
 
@@ -15,7 +16,9 @@ func newService(t testing.TB, server *testserver.Server) *datasync.Service {
 	t.Helper()
 	keys, err := keyring.Parse(server.Settings["ENCRYPTION_KEYS"])
 	require.NoError(t, err)
-	service, err := datasync.NewService(server.DB, keys, server.Clock)
+	serviceConfig, err := serviceconfig.Load(server.Settings["SERVICE_CONFIG_PATH"])
+	require.NoError(t, err)
+	service, err := datasync.NewService(server.DB, keys, server.Clock, serviceConfig)
 	require.NoError(t, err)
 	return service
 }

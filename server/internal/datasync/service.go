@@ -23,15 +23,17 @@ import (
 	"fretless/internal/keyring"
 	"fretless/internal/postgres"
 	"fretless/internal/postgres/queries"
+	"fretless/internal/serviceconfig"
 )
 
 // Service reads and writes the synced tables.
 type Service struct {
-	db           *postgres.DB
-	keyring      *keyring.Keyring
-	clock        clockwork.Clock
-	tables       []*table
-	tablesByName map[api.TableName]*table
+	db            *postgres.DB
+	keyring       *keyring.Keyring
+	clock         clockwork.Clock
+	serviceConfig *serviceconfig.Config
+	tables        []*table
+	tablesByName  map[api.TableName]*table
 }
 
 // memberTx is a transaction on one member's rows.
@@ -43,7 +45,9 @@ type memberTx struct {
 }
 
 // NewService returns a Service for every table in the registry.
-func NewService(db *postgres.DB, keys *keyring.Keyring, clock clockwork.Clock) (*Service, error) {
+func NewService(
+	db *postgres.DB, keys *keyring.Keyring, clock clockwork.Clock, serviceConfig *serviceconfig.Config,
+) (*Service, error) {
 	tables, err := loadTables()
 	if err != nil {
 		return nil, err
@@ -52,7 +56,9 @@ func NewService(db *postgres.DB, keys *keyring.Keyring, clock clockwork.Clock) (
 	for _, table := range tables {
 		tablesByName[table.name] = table
 	}
-	return &Service{db: db, keyring: keys, clock: clock, tables: tables, tablesByName: tablesByName}, nil
+	return &Service{
+		db: db, keyring: keys, clock: clock, serviceConfig: serviceConfig, tables: tables, tablesByName: tablesByName,
+	}, nil
 }
 
 // ListTableNames returns the names that the row methods accept.

@@ -43,7 +43,7 @@ func New(ctx context.Context, config Config, db *postgres.DB, clock clockwork.Cl
 	if err := db.CheckMigrations(ctx); err != nil {
 		return nil, err
 	}
-	rows, err := datasync.NewService(db, config.Keyring, clock)
+	rows, err := datasync.NewService(db, config.Keyring, clock, config.Counselling)
 	if err != nil {
 		return nil, err
 	}
