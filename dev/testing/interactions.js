@@ -1,0 +1,16 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+
+/** Waits for the control, presses it, and lets the updates that follow render. */
+export async function pressControl(role, name) {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
+
+export function pressButton(name) {
+  return pressControl("button", name);
+}
+
+export async function typeInto(label, text) {
+  const input = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(input, text));
+}
