@@ -29,7 +29,7 @@ CALL grant_own_rows('sync_counters');
 
 -- The latest version of every synced row, and the tombstone of every deleted one.
 CREATE TABLE row_versions (
-    user_id uuid NOT NULL REFERENCES profiles ON DELETE CASCADE,
+    user_id uuid NOT NULL,
     id uuid NOT NULL,
     counter bigint NOT NULL,
     updated_at timestamptz NOT NULL,
@@ -47,7 +47,7 @@ CREATE INDEX row_versions_by_natural_id ON row_versions (user_id, natural_id) WH
 CALL grant_own_rows('row_versions');
 
 CREATE TABLE op_results (
-    user_id uuid NOT NULL REFERENCES profiles ON DELETE CASCADE,
+    user_id uuid NOT NULL,
     received_at timestamptz NOT NULL,
     op_id text COLLATE "C" NOT NULL,
     -- The contract's OpResult.status and OpResult.error.
@@ -68,3 +68,16 @@ END
 $$;
 -- +goose StatementEnd
 CREATE TRIGGER start_sync_history AFTER INSERT ON profiles FOR EACH ROW EXECUTE FUNCTION start_sync_history();
+
+-- Replaces foreign keys on the two tables that every op writes, whose checks would run once for each row. Writers hold
+-- the profile's lock, so no row can arrive after this trigger.
+-- +goose StatementBegin
+CREATE FUNCTION delete_sync_history() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    DELETE FROM row_versions WHERE user_id = OLD.id;
+    DELETE FROM op_results WHERE user_id = OLD.id;
+    RETURN NULL;
+END
+$$;
+-- +goose StatementEnd
+CREATE TRIGGER delete_sync_history AFTER DELETE ON profiles FOR EACH ROW EXECUTE FUNCTION delete_sync_history();

@@ -74,7 +74,9 @@ func (m *memberTx) loadChangeSet(ctx context.Context, operations []operation) (*
 		if stored.NaturalID != nil {
 			naturalID = *stored.NaturalID
 		}
-		changes.versions[key] = &version{key: key, updatedAt: stored.UpdatedAt, isDeleted: stored.IsDeleted, naturalID: naturalID}
+		changes.versions[key] = &version{
+			key: key, updatedAt: stored.UpdatedAt, naturalID: naturalID, isDeleted: stored.IsDeleted, isStored: !stored.IsDeleted,
+		}
 	}
 	return changes, nil
 }

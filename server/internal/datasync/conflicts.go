@@ -24,6 +24,8 @@ type version struct {
 	// row is the content to write. It is nil if the row is deleted or unchanged.
 	row       api.Row
 	isChanged bool
+	// isStored is set if the row existed before these ops.
+	isStored bool
 }
 
 // changeSet decides the outcome of each op in memory, so that a whole batch can be written with a few statements.

@@ -16,10 +16,17 @@ var errRowNotFound = apperror.New(api.ErrorCodeNotFound, "no such row")
 // readRows returns those of keys that exist, with one statement for each table in one round trip.
 func (m *memberTx) readRows(ctx context.Context, keys []rowKey) (map[rowKey]api.Row, error) {
 	idsByTable := map[*table][]uuid.UUID{}
-	for _, key := range keys {
-		idsByTable[key.table] = append(idsByTable[key.table], key.id)
-	}
 	rows := make(map[rowKey]api.Row, len(keys))
+	for _, key := range keys {
+		if row, isInserted := m.insertedRows[key]; isInserted {
+			rows[key] = row
+		} else {
+			idsByTable[key.table] = append(idsByTable[key.table], key.id)
+		}
+	}
+	if len(idsByTable) == 0 {
+		return rows, nil
+	}
 	var batch pgx.Batch
 	for table, ids := range idsByTable {
 		batch.Queue(table.statements.selectByID, m.userID, ids).Query(func(results pgx.Rows) error {

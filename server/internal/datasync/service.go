@@ -42,6 +42,8 @@ type memberTx struct {
 	tx     postgres.Tx
 	userID uuid.UUID
 	state  queries.GetSyncStateRow
+	// insertedRows holds the rows that this transaction inserted, so that they need not be read back.
+	insertedRows map[rowKey]api.Row
 }
 
 // NewService returns a Service for every table in the registry.
@@ -96,7 +98,7 @@ func (s *Service) runMemberTx(ctx context.Context, tx postgres.Tx, userID uuid.U
 	if err != nil {
 		return fmt.Errorf("get sync state: %w", err)
 	}
-	return work(&memberTx{Service: s, tx: tx, userID: userID, state: state})
+	return work(&memberTx{Service: s, tx: tx, userID: userID, state: state, insertedRows: map[rowKey]api.Row{}})
 }
 
 func (s *Service) readClock() time.Time {

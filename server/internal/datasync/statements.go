@@ -37,15 +37,20 @@ func buildStatements(t *table) statements {
 		readColumns = append(readColumns, freeTextColumn)
 		writeColumns = append(writeColumns, freeTextColumn)
 	}
-	selectRows := fmt.Sprintf(`SELECT t.id, v.updated_at, v.utc_offset_seconds, t.%[2]s FROM %[1]s AS t
-		JOIN row_versions AS v ON v.user_id = t.user_id AND v.id = t.id AND v.table_name = '%[1]s'
-		WHERE t.user_id = $1`, t.name, strings.Join(readColumns, ", t."))
+	// A lateral subquery with a LIMIT is always one index lookup for each outer row. Given a plain join and stale
+	// statistics, the planner scans all of the member's rows.
+	selectWithVersions := func(rowSource string) string {
+		return fmt.Sprintf(`SELECT t.id, v.updated_at, v.utc_offset_seconds, t.%s FROM %s AS t, LATERAL (
+			SELECT * FROM row_versions WHERE user_id = $1 AND id = t.id AND table_name = '%s' LIMIT 1
+		) AS v`, strings.Join(readColumns, ", t."), rowSource, t.name)
+	}
+	ownRows := fmt.Sprintf("SELECT * FROM %s WHERE user_id = $1", t.name)
 	return statements{
 		upsert:     buildUpsert(t, writeColumns),
 		deleteByID: fmt.Sprintf("DELETE FROM %s WHERE user_id = $1 AND id = ANY($2)", t.name),
 		cascade:    buildCascade(t),
-		selectByID: selectRows + " AND t.id = ANY($2)",
-		selectPage: selectRows + " AND t.id >= $2 ORDER BY t.id LIMIT $3",
+		selectByID: selectWithVersions("unnest($2::uuid[]) AS key, LATERAL (" + ownRows + " AND id = key LIMIT 1)"),
+		selectPage: selectWithVersions("("+ownRows+" AND id >= $2 ORDER BY id LIMIT $3)") + " ORDER BY t.id",
 	}
 }
 

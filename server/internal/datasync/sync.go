@@ -74,10 +74,6 @@ func (m *memberTx) pullChanges(ctx context.Context, since cursor, operations []o
 		}
 	}
 	keys = removeDuplicates(keys)
-	if len(keys) == 0 {
-		return nil
-	}
-
 	rows, err := m.readRows(ctx, keys)
 	if err != nil {
 		return err

@@ -35,6 +35,10 @@ func (m *memberTx) writeChangeSet(ctx context.Context, changes *changeSet) error
 		}
 		records[table] = append(records[table], record)
 		m.appendVersion(&versions, changed, freeTextBytes)
+		if !changed.isStored {
+			changed.row["id"], changed.row["updated_at"] = changed.key.id.String(), changed.updatedAt.Format(timestampLayout)
+			m.insertedRows[changed.key] = changed.row
+		}
 	}
 
 	if err := m.writeRecords(ctx, records, deletedIDs); err != nil {
@@ -103,6 +107,9 @@ func (m *memberTx) cascadeDeletes(ctx context.Context, deletedIDs map[*table][]u
 		childIDs, err := pgx.CollectRows(results, pgx.RowTo[uuid.UUID])
 		if err != nil {
 			return fmt.Errorf("cascade to %s: %w", child.name, err)
+		}
+		for _, id := range childIDs {
+			delete(m.insertedRows, rowKey{child, id})
 		}
 		if err := m.advanceVersions(ctx, child.name, childIDs, !child.parent.isNullable); err != nil {
 			return err

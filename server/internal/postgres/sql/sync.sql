@@ -15,9 +15,14 @@ UPDATE sync_epoch SET epoch = gen_random_uuid();
 DELETE FROM sign_in_sessions;
 
 -- name: ListRowVersions :many
-SELECT * FROM row_versions AS by_id WHERE by_id.user_id = @user_id AND by_id.id = ANY(@ids::uuid[])
+-- Here and below, OFFSET 0 keeps the subquery as one index lookup for each key. Given "= ANY" and stale statistics,
+-- the planner scans all of the member's rows.
+SELECT found.* FROM unnest(@ids::uuid[]) AS keys (id), LATERAL (
+    SELECT * FROM row_versions AS by_id WHERE by_id.user_id = @user_id AND by_id.id = keys.id OFFSET 0
+) AS found
 UNION ALL
-SELECT * FROM row_versions AS by_key WHERE by_key.user_id = @user_id AND by_key.natural_id = ANY(@natural_ids::uuid[]);
+SELECT * FROM row_versions AS by_key
+WHERE by_key.user_id = @user_id AND by_key.natural_id IS NOT NULL AND by_key.natural_id = ANY(@natural_ids::uuid[]);
 
 -- name: ListChangedRows :many
 SELECT table_name, id, counter, is_deleted, free_text_bytes FROM row_versions
@@ -55,7 +60,9 @@ FROM unnest(@ids::uuid[]) WITH ORDINALITY AS changed (id, position)
 WHERE user_id = @user_id AND row_versions.id = changed.id AND table_name = @table_name;
 
 -- name: ListOpResults :many
-SELECT op_id, status, error FROM op_results WHERE user_id = @user_id AND op_id = ANY(@op_ids::text[]);
+SELECT found.op_id, found.status, found.error FROM unnest(@op_ids::text[]) AS keys (op_id), LATERAL (
+    SELECT * FROM op_results WHERE user_id = @user_id AND op_results.op_id = keys.op_id OFFSET 0
+) AS found;
 
 -- name: InsertOpResults :exec
 INSERT INTO op_results (user_id, received_at, op_id, status, error)
