@@ -55,7 +55,7 @@ func newRegistry() []*table {
 			name: "mood_entries", schemaName: "MoodEntry", naturalKey: []string{"logged_for"},
 			parent: optionalWorry, checkRow: checkMoodDate,
 		},
-		{name: "goals", schemaName: "Goal", affectsXP: true},
+		{name: "goals", schemaName: "Goal"},
 		{
 			name: "goal_checks", schemaName: "GoalCheck", naturalKey: []string{"goal_id", "day"},
 			parent: &parentLink{table: "goals", field: "goal_id"}, affectsXP: true,

@@ -44,6 +44,8 @@ type memberTx struct {
 	state  queries.GetSyncStateRow
 	// insertedRows holds the rows that this transaction inserted, so that they need not be read back.
 	insertedRows map[rowKey]api.Row
+	// isXPStale is set once a row that counts toward XP has changed.
+	isXPStale bool
 }
 
 // NewService returns a Service for every table in the registry.

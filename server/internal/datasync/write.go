@@ -20,10 +20,9 @@ func (m *memberTx) writeChangeSet(ctx context.Context, changes *changeSet) error
 	versions := queries.UpsertRowVersionsParams{UserID: m.userID}
 	records := map[*table][]map[string]any{}
 	deletedIDs := map[*table][]uuid.UUID{}
-	affectsXP := false
 	for _, changed := range changes.changed {
 		table := changed.key.table
-		affectsXP = affectsXP || table.affectsXP
+		m.isXPStale = m.isXPStale || table.affectsXP
 		if changed.isDeleted {
 			deletedIDs[table] = append(deletedIDs[table], changed.key.id)
 			m.appendVersion(&versions, changed, 0)
@@ -50,7 +49,7 @@ func (m *memberTx) writeChangeSet(ctx context.Context, changes *changeSet) error
 	if err := m.cascadeDeletes(ctx, deletedIDs); err != nil {
 		return err
 	}
-	if affectsXP {
+	if m.isXPStale {
 		if err := m.recomputeXP(ctx); err != nil {
 			return err
 		}
@@ -110,6 +109,7 @@ func (m *memberTx) cascadeDeletes(ctx context.Context, deletedIDs map[*table][]u
 		}
 		for _, id := range childIDs {
 			delete(m.insertedRows, rowKey{child, id})
+			m.isXPStale = m.isXPStale || child.affectsXP
 		}
 		if err := m.advanceVersions(ctx, child.name, childIDs, !child.parent.isNullable); err != nil {
 			return err

@@ -12,7 +12,8 @@ import (
 func TestReadinessFollowsTheDatabaseWhileHealthDoesNot(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
-	client := server.NewClient()
+	// Signing up waits for a mail job, and so for start-up, during which losing the database stops the instance.
+	client := server.SignUpMember(t)
 	require.Equal(t, 200, client.Send(t, "GET", "/readyz", nil).Status)
 
 	server.DB.Close()
