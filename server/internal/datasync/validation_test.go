@@ -1,6 +1,8 @@
 package datasync_test
 
 import (
+	"io"
+	"net/http"
 	"slices"
 	"strings"
 	"testing"
@@ -161,6 +163,20 @@ func TestBodyOver2MBIsRefused(t *testing.T) {
 
 	require.Equal(t, 200, phone.Send(t, "POST", "/sync", buildBody(2_097_152)).Status)
 	testserver.RequireError(t, phone.Send(t, "POST", "/sync", buildBody(2_097_153)), 413, "body_too_large")
+}
+
+func TestBodyOver2MBIsRefusedWithoutAContentLength(t *testing.T) {
+	_, phone := startMember(t)
+	body := io.MultiReader(strings.NewReader("{" + strings.Repeat(" ", 2_097_152) + "}"))
+	request, err := http.NewRequestWithContext(t.Context(), http.MethodPost, phone.URL+"/sync", body)
+	require.NoError(t, err)
+	request.Header = http.Header{"Authorization": {"Bearer " + phone.Token}, "Content-Type": {"application/json"}}
+
+	response, err := http.DefaultClient.Do(request)
+
+	require.NoError(t, err)
+	defer response.Body.Close()
+	require.Equal(t, 413, response.StatusCode)
 }
 
 func TestMalformedBodyIsRefused(t *testing.T) {
