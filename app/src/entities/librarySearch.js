@@ -20,8 +20,8 @@ function splitWords(text) {
     .filter(Boolean);
 }
 
-// Every word follows a space, so `includes(" " + term)` tests for a word that starts with the term.
-const joinWords = (...texts) => ` ${splitWords(texts.join(" ")).join(" ")}`;
+/** Returns `texts` with a space before every word, so that `includes` finds a term of `parseQuery` at a word start. */
+export const foldText = (...texts) => ` ${splitWords(texts.join(" ")).join(" ")}`;
 
 /** Returns the terms to look for, each with its leading space. A plural also finds its singular. */
 export function parseQuery(query) {
@@ -34,14 +34,14 @@ export function parseQuery(query) {
 export function createSearchIndex(items) {
   const keywordsByTopic = new Map();
   function getKeywords(topic) {
-    if (!keywordsByTopic.has(topic)) keywordsByTopic.set(topic, joinWords(topic.label, topic.keywords));
+    if (!keywordsByTopic.has(topic)) keywordsByTopic.set(topic, foldText(topic.label, topic.keywords));
     return keywordsByTopic.get(topic);
   }
   return items.map((item) => ({
     item,
-    title: joinWords(item.title),
-    summary: joinWords(item.summary),
-    keywords: joinWords(item.type, ...item.tags) + getItemTopics(item).map(getKeywords).join(""),
+    title: foldText(item.title),
+    summary: foldText(item.summary),
+    keywords: foldText(item.type, ...item.tags) + getItemTopics(item).map(getKeywords).join(""),
   }));
 }
 

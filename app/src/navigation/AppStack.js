@@ -1,9 +1,11 @@
 import { createStackNavigator, TransitionPresets } from "@react-navigation/stack";
 import { useReducedMotion } from "react-native-reanimated";
 
+import { CALMING_SCREENS } from "./calmingScreens";
+
 const Stack = createStackNavigator();
 
-/** A stack whose first screen is the first of `screens`, an object of components by route name. */
+/** A stack of `screens`, an object of components by route name, and the calming screens. It opens on the first. */
 export function AppStack({ screens }) {
   const isMotionReduced = useReducedMotion();
   const screenOptions = {
@@ -14,7 +16,7 @@ export function AppStack({ screens }) {
   };
   return (
     <Stack.Navigator screenOptions={screenOptions}>
-      {Object.entries(screens).map(([name, component]) => (
+      {Object.entries({ ...screens, ...CALMING_SCREENS }).map(([name, component]) => (
         <Stack.Screen key={name} name={name} component={component} />
       ))}
     </Stack.Navigator>

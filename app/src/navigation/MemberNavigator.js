@@ -1,7 +1,13 @@
 import { SupportCard } from "../components/support/SupportCard";
+import { MindfulnessScreen } from "../scenes/activities/MindfulnessScreen";
 import { AppLockPinScreen } from "../scenes/appLock/AppLockPinScreen";
 import { AppLockScreen } from "../scenes/appLock/AppLockScreen";
 import { CrashLogScreen } from "../scenes/crashLog/CrashLogScreen";
+import { EntryEditorScreen } from "../scenes/journal/EntryEditorScreen";
+import { EntryScreen } from "../scenes/journal/EntryScreen";
+import { JournalScreen } from "../scenes/journal/JournalScreen";
+import { PromptsScreen } from "../scenes/journal/PromptsScreen";
+import { ThoughtCheckScreen } from "../scenes/journal/ThoughtCheckScreen";
 import { FavouritesScreen } from "../scenes/library/FavouritesScreen";
 import { ItemScreen } from "../scenes/library/ItemScreen";
 import { TopicScreen } from "../scenes/library/TopicScreen";
@@ -27,6 +33,12 @@ const SCREENS = {
   LibraryItem: ItemScreen,
   LibraryTopic: TopicScreen,
   LibraryFavourites: FavouritesScreen,
+  Mindfulness: MindfulnessScreen,
+  ThoughtCheck: ThoughtCheckScreen,
+  Journal: JournalScreen,
+  JournalPrompts: PromptsScreen,
+  JournalEntry: EntryScreen,
+  JournalEditor: EntryEditorScreen,
   SafetyPlan: SafetyPlanScreen,
   SafetyPlanEditor: SafetyPlanEditorScreen,
   AppLock: AppLockScreen,

@@ -2,8 +2,10 @@ import { createMaterialTopTabNavigator } from "@react-navigation/material-top-ta
 import BookOpen from "lucide-react-native/icons/book-open";
 import Cloud from "lucide-react-native/icons/cloud";
 import House from "lucide-react-native/icons/house";
+import Wind from "lucide-react-native/icons/wind";
 import { View } from "react-native";
 
+import { ActivitiesScreen } from "../scenes/activities/ActivitiesScreen";
 import { HomeScreen } from "../scenes/home/HomeScreen";
 import { LibraryScreen } from "../scenes/library/LibraryScreen";
 import { WorriesScreen } from "../scenes/worries/WorriesScreen";
@@ -21,6 +23,7 @@ export function MemberTabs() {
         <Tab.Screen name="Home" component={HomeScreen} options={{ icon: House }} />
         <Tab.Screen name="Worries" component={WorriesScreen} options={{ icon: Cloud }} />
         <Tab.Screen name="Library" component={LibraryScreen} options={{ icon: BookOpen }} />
+        <Tab.Screen name="Activities" component={ActivitiesScreen} options={{ icon: Wind }} />
       </Tab.Navigator>
     </View>
   );

@@ -1,0 +1,88 @@
+import { useState } from "react";
+import { useWindowDimensions } from "react-native";
+
+import { Button } from "../../components/ui/Button";
+import { DraftNotice } from "../../components/ui/DraftNotice";
+import { ErrorNotice } from "../../components/ui/Notice";
+import { Screen } from "../../components/ui/Screen";
+import { TextField } from "../../components/ui/TextField";
+import { showToast } from "../../components/ui/Toast";
+import { useServices } from "../../context/ServicesContext";
+import { getFieldErrorMessage } from "../../entities/errorMessages";
+import { LIMITS } from "../../entities/generated/contract";
+import { getEntryDraftKey } from "../../entities/journal";
+import { getFieldErrors } from "../../entities/rowSchemas";
+import { useAsyncAction } from "../../hooks/useAsyncAction";
+import { useDraft } from "../../hooks/useDraft";
+import { useRow } from "../../hooks/useRows";
+import { MissingEntryScreen } from "./MissingEntryScreen";
+import { PromptPanel } from "./PromptPanel";
+import { saveEntry } from "./saveEntry";
+
+const BODY_LIMIT = LIMITS.JournalBody.maxLength;
+/** The counter appears only near the limit, so that the page does not look like a form. */
+const COUNTER_THRESHOLD = BODY_LIMIT * 0.9;
+const INPUT_HEIGHT_FRACTION = 0.42;
+
+/** `entryId` names a stored entry or the draft of a new one. Without it the page is new, with `prompt` or blank. */
+export function EntryEditorScreen({ navigation, route }) {
+  const { entryId, prompt = null } = route.params ?? {};
+  const { store, platform, clock } = useServices();
+  const { height } = useWindowDimensions();
+  const [id] = useState(() => entryId ?? platform.random.createUuid());
+  const storedEntry = useRow("journal_entries", id);
+  const draft = useDraft(getEntryDraftKey(id), null);
+  // An emptied or discarded draft returns to this page, which keeps the draft's prompt.
+  const [emptyPage] = useState(() => {
+    if (draft.hasDraft) return { prompt: draft.value.prompt, body: "" };
+    return entryId ? null : { prompt, body: "" };
+  });
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const entry = draft.value ?? storedEntry ?? emptyPage;
+  const getBodyError = () =>
+    getFieldErrorMessage(getFieldErrors("journal_entries", entry).body, "Write a word or two first.");
+
+  function changeBody(body) {
+    if (body === (storedEntry?.body ?? "")) draft.clearDraft();
+    else draft.setValue({ prompt: entry.prompt, body, updated_at: clock.getTimestamp() });
+  }
+
+  const save = useAsyncAction(async () => {
+    setIsSubmitted(true);
+    if (getBodyError()) return showToast(getBodyError(), "error");
+    if (draft.hasDraft) await saveEntry(store, { ...entry, id });
+    platform.haptics.playSuccess();
+    showToast("Saved to your journal");
+    if (navigation.isFocused()) navigation.goBack();
+    return draft.clearDraft();
+  });
+
+  if (!entry) return <MissingEntryScreen />;
+
+  const footer = (
+    <>
+      <ErrorNotice error={save.error ?? draft.error} />
+      <Button label="Save entry" isLoading={save.isPending} onPress={save.run} />
+    </>
+  );
+  return (
+    <Screen title={storedEntry ? "Edit entry" : "New entry"} footer={footer}>
+      <DraftNotice draft={draft} />
+      <PromptPanel prompt={entry.prompt} />
+      <TextField
+        label="Your entry"
+        isLabelHidden
+        placeholder={entry.prompt ? "Start anywhere. Spelling doesn’t count." : "What’s on your mind?"}
+        multiline
+        autoFocus={!entryId}
+        readOnly={save.isPending}
+        value={entry.body}
+        onChangeText={changeBody}
+        lengthLimit={entry.body.length > COUNTER_THRESHOLD ? BODY_LIMIT : undefined}
+        error={isSubmitted ? getBodyError() : undefined}
+        hint={draft.error ? undefined : "If you leave, your draft stays on this phone."}
+        style={{ minHeight: height * INPUT_HEIGHT_FRACTION, lineHeight: 24 }}
+      />
+    </Screen>
+  );
+}
