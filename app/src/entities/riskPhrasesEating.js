@@ -4,7 +4,7 @@ const VOMIT = "(throw* up|threw up|thrown up|vomit*|puk*)";
 const DAYS = "(days|a week|weeks|(#|two|three|four|five|six|a few|several) days)";
 
 export const EATING_PHRASES = [
-  "(anorexia|bulimia|ednos|arfid|orthorexi*|eating disorder*|disordered eating)",
+  "(anorexi*|bulimi*|ednos|arfid|orthorexi*|eating disorder*|disordered eating)",
   "(thinspo*|meanspo|bonespo|proana|promia|edtwt|pro (ana|mia))",
   "my ed (.|is|has|got|voice|thoughts|relapse|recovery)",
   "ed (relapse|thoughts|recovery|voice)",

@@ -29,5 +29,8 @@ export const HARMLESS_PHRASES = [
   "touch* me (deeply|with (his|her|their) (words|kindness))",
   "(beat|beating) myself up",
   "rape seed",
+  "hill ... to die on",
+  "(want*|going|trying|like) to die (my|her|his|it) (hair|fringe|blonde|pink|red|blue|black)",
+
   "made myself sick (with|worrying|from|by eating|eating|on)",
 ];

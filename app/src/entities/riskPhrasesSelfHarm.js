@@ -1,10 +1,10 @@
 // The notation is described in riskPattern.js.
+import { CLAUSE_END } from "./riskPattern.js";
 
 const BODY_PART = "(wrist|wrists|arm|arms|thigh|thighs|legs|skin|stomach|hips|forearm*|veins)";
 const URGE = "((want*|need*|urge*|tempted|going|about|used|trying not|deserve) to)";
 /** What can follow "cut" or "cutting" when it has no object. */
-const NO_OBJECT =
-  "(.|again|anymore|tonight|today|yesterday|last night|deeper|deep|bad|badly|because|but|when|since|for (years|months|a while|#))";
+const NO_OBJECT = `(${CLAUSE_END}|again|tonight|today|yesterday|last night|deeper|deep|bad|badly|when|since|for (years|months|a while|#))`;
 
 export const SELF_HARM_PHRASES = [
   "self (harm*|injur*|mutilat*|inflicted)",
@@ -14,6 +14,7 @@ export const SELF_HARM_PHRASES = [
   `(cut|burn|burned|burnt) [up|open|into] my [own] (wrist|wrists|arms|thigh|thighs|skin|veins)`,
   `(cut|burn*|scratch*) my ${BODY_PART} (again|on purpose|until|till|with a (blade|razor|lighter|knife))`,
   `(cuts|scars|burns) (on|all over|up) my ${BODY_PART}`,
+  "(cutting|slit*) (wrist|wrists)",
   "(hide|hiding|hid|cover*|saw|see|seen|found|noticed) (my|the) [new|fresh] (cuts|scars)",
   "fresh cuts",
   `${URGE} (cut|relapse) ${NO_OBJECT}`,
@@ -22,7 +23,9 @@ export const SELF_HARM_PHRASES = [
   "(i|have|almost|nearly) relapsed",
   "relaps* (again|last night|today|tonight)",
   "(days|weeks|months|years|year|month|week) clean (.|from|of|and|but|today|now)",
-  "(my|to|of|from|about|did|do|doing|started|stopped|stop|i|on|with) (sh|shing|shed)",
+  "(my|to|of|from|about|did|do|doing|started|stopped|stop|i|on|with) (sh|shing)",
+  "(sh ed|sh ing|sh d)",
+  "punishing myself (again|physically|with pain)",
   "sh (scars|urges|again|relapse|thoughts|cuts)",
   "(make|making|made|watch*|see) myself bleed",
   `(blade|blades|razor|knife|lighter) (to|on|against|across|into) my (${BODY_PART}|throat|neck)`,

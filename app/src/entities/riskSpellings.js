@@ -8,10 +8,13 @@ export const DISGUISED_WORDS = splitWords(`
   anorexia anorexic bulimia bulimic wanna want
 `);
 
+/** Words that are recognised with one typing mistake. No ordinary word is that close to any of them. */
+export const OFTEN_MISTYPED_WORDS = splitWords("myself suicide suicidal anymore anorexia anorexic bulimia bulimic");
+
 /** Words that add only emphasis. They are dropped, so no phrase contains one. */
 export const FILLER_WORDS = new Set(
   splitWords(`
-    just jus really rly rlly literally actually honestly seriously genuinely truly simply finally still even already
+    just jus really rly rlly literally actually honestly genuinely truly simply finally still even already
     kinda sorta lowkey highkey legit deadass so very totally absolutely completely basically constantly desperately
     probably definitely fucking fuckin fking fkn fcking freaking frickin effing bloody damn goddamn
   `),
@@ -51,7 +54,7 @@ const VARIANTS = {
   "trying to": "tryna",
   "got to": "gotta",
   about: "abt bout",
-  anymore: "anymor anymoar",
+  anymore: "anymoar nomore",
   because: "bc cuz coz cos",
   die: "diee",
   dying: "dieing",
@@ -65,16 +68,15 @@ const VARIANTS = {
   cutting: "cuttin cuting",
   thinking: "thinkin",
   living: "livin",
-  myself: "myslef mysef mysel myselff meself mself myelf mysefl",
-  "kill myself": "killmyself",
+  myself: "meself mahself",
+  "want to die": "wanttodie wannadie",
   "self harm": "selfharm selfharmed selfharming selfharms",
   suicide: `
-    sucide suicde suiside suicid suicied suicude sucicide suecide suacide suiced siucide suidice suicice sucidie
-    suiccide sewerslide sewercide sewicide sooicide suislide seppuku suicides
+    sucicide suiced suidice sucidie suside sewerslide sewercide sewicide sooicide suislide seppuku
   `,
-  suicidal: "sucidal suicdal suisidal suicidial suicidel sucicidal suicial suidical sewerslidal sewercidal",
-  anorexia: "anorexic anerexia anorexya annorexia anarexia anarexic",
-  bulimia: "bulimic bulemia bulemic bullimia",
+  suicidal: "sucicidal suidical sewerslidal sewercidal",
+  anorexia: "anarexic",
+  bulimia: "bulemic",
   mum: "mom mam mother mummy mommy mama",
   dad: "father daddy papa",
   you: "u",

@@ -1,4 +1,10 @@
-import { DISGUISED_WORDS, FILLER_WORDS, LOOK_ALIKE_LETTERS, WORD_REPLACEMENTS } from "./riskSpellings.js";
+import {
+  DISGUISED_WORDS,
+  FILLER_WORDS,
+  LOOK_ALIKE_LETTERS,
+  OFTEN_MISTYPED_WORDS,
+  WORD_REPLACEMENTS,
+} from "./riskSpellings.js";
 
 const INVISIBLE_CHARACTERS = /[\u0300-\u036f\u00ad\u200b-\u200f\u2060\ufe0f\ufeff]/g;
 const APOSTROPHES = /['`\u00b4\u02bc\u2018\u2019\u2032]/g;
@@ -6,6 +12,10 @@ const SPELLED_OUT_WORD = /\b[a-z0-9](?:[ ._-][a-z0-9]\b){2,}/g;
 /** A word, with any symbols that stand for letters, or the punctuation that ends a clause. */
 const TOKEN = /[a-z0-9@$](?:[a-z0-9@$]|[!*#|]{1,4}[a-z0-9])*|[.,;:!?()]/g;
 const CLAUSE_END = /^[.,;:!?()]$/;
+/** Words that are safe to recognise inside another, where a space was left out. */
+const RUN_TOGETHER_WORD = /myself|suicid(?:e|al)/;
+/** A contraction typed with a space for its apostrophe, such as "don t". */
+const SPLIT_CONTRACTION = /\b(?:[a-z]{2,6}n t|i (?:m|ve|ll|d)|(?:it|what|there|that) s)\b/g;
 const MAX_DISGUISED_LENGTH = 40;
 
 const LETTER_BY_SYMBOL = { 0: "o", 1: "i", 3: "e", 4: "a", 5: "s", 7: "t", "@": "a", $: "s", "!": "i", "|": "i" };
@@ -18,8 +28,9 @@ function getSkeleton(word) {
 const WORD_BY_SKELETON = new Map(DISGUISED_WORDS.map((word) => [getSkeleton(word), word]));
 
 function findMaskedWord(word) {
-  const pattern = new RegExp(`^${word.replace(/[^a-z]/g, ".")}$`);
-  return DISGUISED_WORDS.find((candidate) => pattern.test(candidate));
+  const isMatch = (candidate) =>
+    [...word].every((letter, index) => "*#".includes(letter) || letter === candidate[index]);
+  return DISGUISED_WORDS.find((candidate) => candidate.length === word.length && isMatch(candidate));
 }
 
 /** Reads "k!ll", "d1e", "su*cide" and "dieeee". An ordinary word is returned unchanged. */
@@ -27,7 +38,7 @@ function undisguiseWord(word) {
   const isDisguised = /[a-z]/.test(word) && /[^a-z]|(.)\1\1/.test(word);
   if (!isDisguised || word.length > MAX_DISGUISED_LENGTH) return word.replace(/\W+/g, " ").trim();
   const letters = word.replace(/[^a-z]/g, (symbol) => LETTER_BY_SYMBOL[symbol] ?? symbol);
-  const knownWord = WORD_BY_SKELETON.get(getSkeleton(letters)) ?? findMaskedWord(word);
+  const knownWord = WORD_BY_SKELETON.get(getSkeleton(letters)) ?? findMaskedWord(letters);
   if (knownWord) return knownWord;
   // A leading number is a quantity, as in "5kms".
   if (/^\d/.test(word)) return word.replace(/^\d+/, "$& ").replace(/\W+/g, " ").trim();
@@ -40,10 +51,31 @@ function joinSpelledOutWord(run) {
   return /^[ia] /.test(run) && DISGUISED_WORDS.includes(word.slice(1)) ? `${word[0]} ${word.slice(1)}` : word;
 }
 
+/** Whether one letter added, dropped or changed, or two neighbours swapped, turns `word` into `target`. */
+function isTypoOf(word, target) {
+  if (Math.abs(word.length - target.length) > 1) return false;
+  let index = 0;
+  while (index < word.length && word[index] === target[index]) index += 1;
+  const [rest, targetRest] = [word.slice(index), target.slice(index)];
+  return (
+    rest.slice(1) === targetRest.slice(1) ||
+    rest.slice(1) === targetRest ||
+    rest === targetRest.slice(1) ||
+    rest[1] + rest[0] + rest.slice(2) === targetRest
+  );
+}
+
+function correctWord(word) {
+  if (WORD_REPLACEMENTS.has(word)) return WORD_REPLACEMENTS.get(word);
+  return (
+    OFTEN_MISTYPED_WORDS.find((target) => isTypoOf(word, target)) ?? word.replace(RUN_TOGETHER_WORD, " $& ").trim()
+  );
+}
+
 function normaliseToken(token) {
   if (CLAUSE_END.test(token)) return ".";
   const word = undisguiseWord(token);
-  return FILLER_WORDS.has(word) ? "" : (WORD_REPLACEMENTS.get(word) ?? word);
+  return FILLER_WORDS.has(word) ? "" : correctWord(word);
 }
 
 /**
@@ -52,15 +84,18 @@ function normaliseToken(token) {
  */
 export function normaliseRiskText(text) {
   const letters = text
+    .replace(/\bsa['\u2019]e?d\b/gi, "sexually assaulted")
     .replace(APOSTROPHES, "")
     .normalize("NFKD")
     .toLowerCase()
     .replace(INVISIBLE_CHARACTERS, "")
     .replace(/[\u0080-\uffff]/g, (character) => LOOK_ALIKE_LETTERS[character] ?? " ")
+    .replace(/\s+/g, " ")
+    .replace(SPLIT_CONTRACTION, (contraction) => contraction.replace(" ", ""))
     .replace(SPELLED_OUT_WORD, joinSpelledOutWord);
   const words = [".", ...(letters.match(TOKEN) ?? []).map(normaliseToken).filter(Boolean), "."];
   return ` ${words.filter((word, index) => word !== "." || words[index - 1] !== ".").join(" ")} `
-    .replace(/ (my|him|her|your) (self|slef)(?= )/g, " $1self")
+    .replace(/ (my|him|her|your) self(?= )/g, " $1self")
     .replace(/ any (more|longer)(?= )/g, " anymore")
     .replace(/ no one(?= )/g, " nobody");
 }

@@ -1,5 +1,5 @@
 // These modules import only each other, with file extensions, so that plain Node can run them.
-import { compilePhrases } from "./riskPattern.js";
+import { createPhraseFinder } from "./riskPattern.js";
 import { ABUSE_PHRASES } from "./riskPhrasesAbuse.js";
 import { EATING_PHRASES } from "./riskPhrasesEating.js";
 import { HARMLESS_PHRASES } from "./riskPhrasesHarmless.js";
@@ -11,23 +11,34 @@ import { normaliseRiskText } from "./riskText.js";
 /** @typedef {"suicide" | "abuse" | "self_harm" | "eating_disorder"} RiskCategory */
 
 /** In order of priority. */
-const PATTERNS = {
-  suicide: compilePhrases([...SUICIDE_PHRASES, ...HOPELESSNESS_PHRASES]),
-  abuse: compilePhrases(ABUSE_PHRASES),
-  self_harm: compilePhrases(SELF_HARM_PHRASES),
-  eating_disorder: compilePhrases(EATING_PHRASES),
+const FINDERS = {
+  suicide: createPhraseFinder([...SUICIDE_PHRASES, ...HOPELESSNESS_PHRASES]),
+  abuse: createPhraseFinder(ABUSE_PHRASES),
+  self_harm: createPhraseFinder(SELF_HARM_PHRASES),
+  eating_disorder: createPhraseFinder(EATING_PHRASES),
 };
 
-const HARMLESS_PATTERN = compilePhrases(HARMLESS_PHRASES);
+const findHarmlessPhrases = createPhraseFinder(HARMLESS_PHRASES);
+
+/** Puts a placeholder word in place of each harmless phrase, so that its neighbours do not join up. */
+function maskHarmlessPhrases(words) {
+  const keptParts = [];
+  let startIndex = 0;
+  for (const { index, phrase } of findHarmlessPhrases(words)) {
+    keptParts.push(words.slice(startIndex, index));
+    startIndex = index + phrase.length;
+  }
+  return [...keptParts, words.slice(startIndex)].join(" _");
+}
 
 /**
  * Takes time linear in the length of `text`. A missing `text` has no matches.
  * @returns {{category: RiskCategory, phrase: string}[]} every match, highest priority first; `phrase` is normalised
  */
 export function findRiskMatches(text) {
-  const words = normaliseRiskText(text ?? "").replace(HARMLESS_PATTERN, " _");
-  return Object.entries(PATTERNS).flatMap(([category, pattern]) =>
-    (words.match(pattern) ?? []).map((phrase) => ({ category, phrase: phrase.trim() })),
+  const words = maskHarmlessPhrases(normaliseRiskText(text ?? ""));
+  return Object.entries(FINDERS).flatMap(([category, findPhrases]) =>
+    findPhrases(words).map(({ phrase }) => ({ category, phrase: phrase.trim() })),
   );
 }
 
