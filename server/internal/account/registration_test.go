@@ -148,3 +148,16 @@ func TestMinimumAgeRefusesAChangeOfBandButNotAnExistingMembersOtherEdits(t *test
 	requireStatus(t, editProfile(object{"age_band": "18-25"}), 200)
 	requireFieldError(t, editProfile(object{"age_band": "15-17"}), 422, "below_minimum_age", "age_band")
 }
+
+func TestSyncRejectsAChangeToABandUnderTheMinimumAge(t *testing.T) {
+	path := testserver.WriteServiceConfig(t, object{"minimum_age": 16})
+	member := startEmptyFixture(t, testserver.Settings{"SERVICE_CONFIG_PATH": path}).SignUpMember(t)
+	payload := object{"id": member.UserID, "updated_at": testserver.StartTime, "nickname": "Sam", "age_band": "12-14"}
+	op := object{"id": "op", "table": "profiles", "op": "update", "payload": payload, "queued_at": testserver.StartTime}
+
+	response := member.Send(t, "POST", "/sync", object{"ops": []object{op}})
+
+	result := testserver.Decode[api.SyncResponse](t, response, 200).Results[0]
+	require.EqualValues(t, "rejected", result.Status)
+	require.EqualValues(t, "below_minimum_age", result.Error.Code)
+}

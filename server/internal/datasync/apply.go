@@ -12,9 +12,6 @@ import (
 // applyOperations resolves operations in order, writes the outcome, and returns a result for each, without its ID.
 // The member must be locked.
 func (m *memberTx) applyOperations(ctx context.Context, operations []operation) ([]api.OpResult, error) {
-	if err := m.rejectUnderageChanges(ctx, operations); err != nil {
-		return nil, err
-	}
 	knownResults, err := m.loadOpResults(ctx, operations)
 	if err != nil {
 		return nil, err
@@ -68,6 +65,9 @@ func (m *memberTx) loadChangeSet(ctx context.Context, operations []operation) (*
 		return nil, fmt.Errorf("list row versions: %w", err)
 	}
 	changes := &changeSet{versions: make(map[rowKey]*version, len(operations)), rowCount: m.state.RowCount}
+	if changes.ageRule, err = m.loadAgeRule(ctx, operations); err != nil {
+		return nil, err
+	}
 	for _, stored := range storedVersions {
 		key := rowKey{m.tablesByName[api.TableName(stored.TableName)], stored.ID}
 		naturalID := stored.ID

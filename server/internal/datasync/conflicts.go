@@ -34,6 +34,7 @@ type changeSet struct {
 	// changed lists each changed version once.
 	changed  []*version
 	rowCount int32
+	ageRule  ageRule
 }
 
 // resolve applies op to the change set if it wins. The error is set if the status is rejected.
@@ -80,6 +81,9 @@ func (c *changeSet) resolveWrite(op operation) (api.OpStatus, *apperror.Error) {
 	}
 	if !isReplacement && c.rowCount >= maxRowsPerAccount {
 		return api.OpStatusRejected, errRowLimit
+	}
+	if rejection := c.ageRule.checkWrite(op); rejection != nil {
+		return api.OpStatusRejected, rejection
 	}
 
 	for _, conflict := range conflicts {
