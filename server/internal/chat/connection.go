@@ -55,7 +55,7 @@ type connection struct {
 
 // ServeSocket speaks the chat protocol with user until the socket closes.
 func (s *Service) ServeSocket(socket *websocket.Conn, user identity.Principal, extendSignIn func(context.Context) error) {
-	defer socket.CloseNow()
+	defer func() { _ = socket.CloseNow() }()
 	socket.SetReadLimit(maxFrameBytes)
 	now := s.clock.Now()
 	c := &connection{
@@ -84,14 +84,20 @@ func (s *Service) ServeSocket(socket *websocket.Conn, user identity.Principal, e
 // readEvents returns when the socket fails or its close handshake ends.
 func (c *connection) readEvents() {
 	limiter := rate.NewLimiter(maxFramesPerSecond, frameBurst)
+	var renewedAt time.Time
 	for {
 		frameType, frame, err := c.socket.Read(context.Background())
 		if err != nil {
 			return
 		}
-		c.lastFrameAt.Store(c.service.clock.Now().UnixMilli())
+		now := c.service.clock.Now()
+		c.lastFrameAt.Store(now.UnixMilli())
 		c.runExclusively(func() error { return c.handleFrame(frameType, frame) })
-		c.service.activity.add(c)
+		// Any event shows presence, but a busy socket needs no more renewals than an idle one.
+		if c.hasNewHeartbeat.Load() || now.Sub(renewedAt) >= heartbeatInterval {
+			renewedAt = now
+			c.service.activity.add(c)
+		}
 		if !c.isClosed.Load() {
 			time.Sleep(limiter.Reserve().Delay())
 		}

@@ -14,6 +14,7 @@ import (
 )
 
 const (
+	heartbeatInterval  = 5 * time.Second
 	presenceTimeout    = 20 * time.Second
 	abandonmentTimeout = 30 * time.Minute
 	idleSocketTimeout  = 60 * time.Second
@@ -22,7 +23,7 @@ const (
 	sweepInterval           = time.Second
 )
 
-// activitySet holds the connections that have sent a frame since the last renewPresence.
+// activitySet holds the connections whose leases the next renewPresence renews.
 type activitySet struct {
 	mutex       sync.Mutex
 	connections map[*connection]struct{}
@@ -104,7 +105,7 @@ func expireLeases(ctx context.Context, tx *queries.Queries, now time.Time) error
 		return fmt.Errorf("update member presence: %w", err)
 	}
 	abandonedIDs, err := tx.LockAbandonedChatSessions(ctx, now.Add(-abandonmentTimeout))
-	if err == nil {
+	if err == nil && len(abandonedIDs) > 0 {
 		_, err = tx.CloseChatSessions(ctx, queries.CloseChatSessionsParams{
 			Ids: abandonedIDs, Reason: string(api.ChatCloseReasonMemberAway), Now: now,
 		})
@@ -120,6 +121,9 @@ func expireLeases(ctx context.Context, tx *queries.Queries, now time.Time) error
 }
 
 func returnUnattendedSessions(ctx context.Context, tx *queries.Queries, sessionIDs []uuid.UUID) error {
+	if len(sessionIDs) == 0 {
+		return nil
+	}
 	_, err := tx.ReturnChatSessionsToWaiting(ctx, queries.ReturnChatSessionsToWaitingParams{
 		Ids: sessionIDs, Reason: string(api.ChatReturnReasonCounsellorDisconnected),
 	})

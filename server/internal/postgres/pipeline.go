@@ -55,12 +55,14 @@ func (p *Pipeline) Run(statement Statement) error {
 	pending := pendingStatement{Statement: statement, result: make(chan error, 1)}
 	p.mutex.Lock()
 	p.pending = append(p.pending, pending)
-	if !p.isDraining {
-		p.isDraining = true
-		go p.drain()
-	}
+	isLeader := !p.isDraining
+	p.isDraining = true
 	p.mutex.Unlock()
 
+	// An idle pipeline's caller sends its own batch, which saves two goroutine switches at low load.
+	if isLeader && p.sendNextBatch() {
+		go p.drain()
+	}
 	if err := <-pending.result; err == nil {
 		return nil
 	}
@@ -68,23 +70,29 @@ func (p *Pipeline) Run(statement Statement) error {
 }
 
 func (p *Pipeline) drain() {
-	for batch := p.takeBatch(); len(batch) > 0; batch = p.takeBatch() {
-		slices.SortFunc(batch, func(a, b pendingStatement) int { return bytes.Compare(a.LockKey[:], b.LockKey[:]) })
-		err := p.send(batch, batchLockTimeout)
-		for _, pending := range batch {
-			pending.result <- err
-		}
+	for hasMore := true; hasMore; {
+		hasMore = p.sendNextBatch()
 	}
 }
 
-func (p *Pipeline) takeBatch() []pendingStatement {
+// sendNextBatch reports whether statements remain, in which case the caller must arrange for the next batch.
+func (p *Pipeline) sendNextBatch() bool {
 	p.mutex.Lock()
-	defer p.mutex.Unlock()
 	size := min(len(p.pending), maxPipelineBatchSize)
 	batch := p.pending[:size]
 	p.pending = p.pending[size:]
-	p.isDraining = size > 0
-	return batch
+	p.mutex.Unlock()
+
+	slices.SortFunc(batch, func(a, b pendingStatement) int { return bytes.Compare(a.LockKey[:], b.LockKey[:]) })
+	err := p.send(batch, batchLockTimeout)
+	for _, pending := range batch {
+		pending.result <- err
+	}
+
+	p.mutex.Lock()
+	defer p.mutex.Unlock()
+	p.isDraining = len(p.pending) > 0
+	return p.isDraining
 }
 
 // send relies on a pgx batch being one implicit transaction, at whose end the local settings revert.
