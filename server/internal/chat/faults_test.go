@@ -163,3 +163,19 @@ func TestShutdownClosesSocketsWith1001AndKeepsTheSession(t *testing.T) {
 	assert.Equal(t, websocket.StatusGoingAway, chat.counsellor.ExpectClose(t))
 	assert.Equal(t, []any{chat.sessionID}, connect(t, chat.server, chat.counsellor.client).Ready["session_ids"])
 }
+
+func TestAMessageThatCannotBeStoredIsNotAcknowledgedAndCanBeResent(t *testing.T) {
+	t.Parallel()
+	chat := startActiveChat(t)
+	_, err := chat.server.DB.Pool.Exec(t.Context(), "ALTER TABLE chat_messages ADD CONSTRAINT outage CHECK (false)")
+	require.NoError(t, err)
+	chat.member.sendMessage(t, chat.sessionID, "private text")
+	assert.Equal(t, websocket.StatusTryAgainLater, chat.member.ExpectClose(t))
+	assert.Empty(t, chat.member.listBodies())
+	assert.NotContains(t, chat.server.ReadLogs(), "private text")
+
+	_, err = chat.server.DB.Pool.Exec(t.Context(), "ALTER TABLE chat_messages DROP CONSTRAINT outage")
+	require.NoError(t, err)
+	connect(t, chat.server, chat.member.client).sendMessage(t, chat.sessionID, "private text")
+	assert.EqualValues(t, 1, chat.counsellor.expectMessage(t, "private text")["sequence"])
+}
