@@ -10,7 +10,7 @@ import { ListGroup, ListRow } from "../ui/ListRow";
 import { Notice } from "../ui/Notice";
 import { useContactActions } from "./useContactActions";
 
-export function EmergencyButton() {
+export function EmergencyButton({ isCompact }) {
   const { emergencyNumbers } = useHelplines();
   const { startCall } = useContactActions();
   if (emergencyNumbers.length === 0) {
@@ -19,6 +19,7 @@ export function EmergencyButton() {
   return (
     <Button
       variant="help"
+      isCompact={isCompact}
       icon={Siren}
       label={`In danger now? Call ${emergencyNumbers.join(" or ")}`}
       onPress={() => startCall(emergencyNumbers[0])}

@@ -10,6 +10,7 @@ import { useServices } from "../../context/ServicesContext";
 import { HELPLINE_DIRECTORY_URL } from "../../entities/helplines";
 import { useAppLock } from "../../hooks/useAppLock";
 import { useHelplines } from "../../hooks/useHelplines";
+import { useIsShortWindow } from "../../hooks/useIsShortWindow";
 import { Avatar } from "../avatar/Avatar";
 import { Button } from "../ui/Button";
 import { Sheet } from "../ui/Sheet";
@@ -33,7 +34,7 @@ const WORDING = {
 const UPSET_AVATAR = { shape: "blob", colour: "lilac", eyes: "calm", mouth: "flat" };
 const COMPANION_AVATAR = { shape: "cloud", colour: "mint", eyes: "calm", mouth: "smile" };
 
-function ContactButtons() {
+function ContactButtons({ isCompact }) {
   const { primaryLine, textLines } = useHelplines();
   const { startCall, startText, openWebsite } = useContactActions();
   const [textLine] = textLines;
@@ -41,6 +42,7 @@ function ContactButtons() {
     <>
       {primaryLine && (
         <Button
+          isCompact={isCompact}
           icon={Phone}
           label={`Call ${primaryLine.name} · ${primaryLine.number.replaceAll(" ", "\u00a0")}`}
           onPress={() => startCall(primaryLine.number)}
@@ -49,6 +51,7 @@ function ContactButtons() {
       {textLine ? (
         <Button
           variant="secondary"
+          isCompact={isCompact}
           icon={MessageSquareText}
           label={`Text ${textLine.keyword ? `${textLine.keyword} to ` : ""}${textLine.number}`}
           onPress={() => startText(textLine.number, textLine.keyword)}
@@ -56,6 +59,7 @@ function ContactButtons() {
       ) : (
         <Button
           variant="secondary"
+          isCompact={isCompact}
           icon={Globe}
           label="Find a line to call or text"
           onPress={() => openWebsite(HELPLINE_DIRECTORY_URL)}
@@ -67,6 +71,7 @@ function ContactButtons() {
 
 function SupportSheet({ kind, onAcknowledge }) {
   const { chatLabel, openChat, openSafetyPlan } = useMemberHelp();
+  const isShort = useIsShortWindow();
   const { title, message } = WORDING[kind];
 
   // The card would cover the screen that was asked for, so choosing one acknowledges it.
@@ -77,28 +82,37 @@ function SupportSheet({ kind, onAcknowledge }) {
 
   return (
     <Sheet isOpen label={title}>
-      <View className="flex-row items-end justify-center">
-        <View className="-mr-6">
-          <Avatar avatar={UPSET_AVATAR} size={84} />
+      {!isShort && (
+        <View className="flex-row items-end justify-center">
+          <View className="-mr-6">
+            <Avatar avatar={UPSET_AVATAR} size={84} />
+          </View>
+          <Avatar avatar={COMPANION_AVATAR} size={104} />
         </View>
-        <Avatar avatar={COMPANION_AVATAR} size={104} />
-      </View>
-      <Heading variant="title" className="max-w-72 self-center text-center">
+      )}
+      <Heading variant={isShort ? "section" : "title"} className="max-w-72 self-center text-center">
         {title}
       </Heading>
-      <Text tone="muted" className="text-center">
+      <Text variant={isShort ? "caption" : "body"} tone="muted" className="text-center">
         {message}
       </Text>
-      <View className="gap-2.5">
-        <ContactButtons />
-        <Button variant="secondary" icon={MessageCircle} label={chatLabel} onPress={acknowledgeAndOpen(openChat)} />
+      <View className={isShort ? "gap-2" : "gap-2.5"}>
+        <ContactButtons isCompact={isShort} />
+        <Button
+          variant="secondary"
+          isCompact={isShort}
+          icon={MessageCircle}
+          label={chatLabel}
+          onPress={acknowledgeAndOpen(openChat)}
+        />
         <Button
           variant="accent"
+          isCompact={isShort}
           icon={Shield}
           label="Open my safety plan"
           onPress={acknowledgeAndOpen(openSafetyPlan)}
         />
-        <EmergencyButton />
+        <EmergencyButton isCompact={isShort} />
         <Button variant="link" isCompact label="I’ve seen this" onPress={onAcknowledge} />
       </View>
     </Sheet>

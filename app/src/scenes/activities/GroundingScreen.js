@@ -1,6 +1,6 @@
 import Check from "lucide-react-native/icons/check";
 import { useState } from "react";
-import { AccessibilityInfo, useWindowDimensions, View } from "react-native";
+import { AccessibilityInfo, View } from "react-native";
 
 import { Avatar } from "../../components/avatar/Avatar";
 import { Button, IconButton } from "../../components/ui/Button";
@@ -9,15 +9,15 @@ import { StepProgress } from "../../components/ui/StepProgress";
 import { Heading, Text } from "../../components/ui/Text";
 import { useServices } from "../../context/ServicesContext";
 import { getTint } from "../../styles/tokens";
+import { useIsShortWindow } from "../../hooks/useIsShortWindow";
 import { FinishedScreen } from "./FinishedScreen";
 import { GROUNDING_SENSES } from "./groundingSenses";
 
 const TITLE = "Grounding";
-const COMPACT_HEIGHT = 700;
 
 function SensePanel({ sense: { count, icon, title, hint, avatar } }) {
   const { haptics } = useServices().platform;
-  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT;
+  const isCompact = useIsShortWindow();
   const [checkedStates, setCheckedStates] = useState(() => Array(count).fill(false));
 
   function toggleItem(toggledIndex) {

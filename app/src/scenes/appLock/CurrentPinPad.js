@@ -9,7 +9,7 @@ const TICK_INTERVAL_MS = 1000;
 /** Changes at most once a minute, so that a screen reader does not announce every second. */
 function getDelayMessage(delayMs) {
   const minuteCount = Math.ceil(delayMs / 60_000);
-  return `Too many wrong tries. Try again in ${minuteCount > 1 ? formatCount(minuteCount, "minute") : "under a minute"}.`;
+  return `Too many wrong tries.\nTry again in ${minuteCount > 1 ? formatCount(minuteCount, "minute") : "under a minute"}.`;
 }
 
 /** Asks for the PIN that is set, and enforces the delay. `checkPin(pin)` resolves with whether it is correct. */

@@ -28,7 +28,7 @@ export function LockScreen({ navigation }) {
       <CurrentPinPad
         illustration={<Avatar avatar={AVATAR} size={88} isAnimated />}
         title="Enter your PIN"
-        message="Help is always open, even while the app is locked."
+        message="Help is always open, PIN or not."
         checkPin={appLock.unlockWithPin}
         onBiometrics={isBiometricsEnabled ? biometricUnlock.run : undefined}
       />

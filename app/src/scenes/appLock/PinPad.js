@@ -1,20 +1,25 @@
 import Delete from "lucide-react-native/icons/delete";
 import ScanFace from "lucide-react-native/icons/scan-face";
 import { useState } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import { IconButton } from "../../components/ui/Button";
 import { Heading, Text } from "../../components/ui/Text";
 import { Touchable } from "../../components/ui/Touchable";
 import { useServices } from "../../context/ServicesContext";
 import { PIN_LENGTH } from "../../entities/appLock";
+import { useIsShortWindow } from "../../hooks/useIsShortWindow";
 
 const DIGIT_ROWS = ["123", "456", "789"];
-const SHORT_WINDOW_HEIGHT = 700;
 
 function PinDots({ digitCount }) {
   return (
-    <View accessible role="img" aria-label={`${digitCount} of ${PIN_LENGTH} digits entered`} className="flex-row gap-4">
+    <View
+      accessible
+      role="img"
+      aria-label={`${digitCount} of ${PIN_LENGTH} digits entered`}
+      className="mt-2 flex-row gap-4"
+    >
       {Array.from({ length: PIN_LENGTH }, (_, index) => (
         <View
           key={index}
@@ -36,7 +41,7 @@ function PinDots({ digitCount }) {
 export function PinPad({ illustration, title, message, error, isDisabled = false, onComplete, onBiometrics }) {
   const { haptics } = useServices().platform;
   const [pin, setPin] = useState("");
-  const isShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isShort = useIsShortWindow();
   const keySize = isShort ? 54 : 72;
 
   async function addDigit(digit) {

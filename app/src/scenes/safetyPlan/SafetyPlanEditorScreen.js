@@ -6,8 +6,8 @@ import { Chip, ChipGroup } from "../../components/ui/Chip";
 import { Field } from "../../components/ui/Field";
 import { IconTile } from "../../components/ui/Icon";
 import { ErrorNotice } from "../../components/ui/Notice";
-import { ProgressBar } from "../../components/ui/ProgressBar";
 import { Screen } from "../../components/ui/Screen";
+import { StepProgress } from "../../components/ui/StepProgress";
 import { Heading, Text } from "../../components/ui/Text";
 import { getStorableContacts, getStorableLines, MAX_ENTRY_COUNT } from "../../entities/safetyPlan";
 import { ContactFields, LineField } from "./EntryFields";
@@ -31,7 +31,6 @@ function SectionEditor({ sectionIndex, navigation }) {
   });
   const isFull = entries.length >= MAX_ENTRY_COUNT;
   const unusedIdeas = ideas.filter((idea) => !entries.some(({ value }) => value === idea));
-  const progressText = `Part ${sectionIndex + 1} of ${PLAN_SECTIONS.length}`;
 
   const footer = error ? (
     <>
@@ -54,12 +53,7 @@ function SectionEditor({ sectionIndex, navigation }) {
 
   return (
     <Screen title="My safety plan" footer={footer}>
-      <View className="gap-2">
-        <Text variant="caption" tone="muted">
-          {progressText} · Saves as you type
-        </Text>
-        <ProgressBar label={progressText} fraction={(sectionIndex + 1) / PLAN_SECTIONS.length} />
-      </View>
+      <StepProgress title="Saves as you type" stepIndex={sectionIndex} stepCount={PLAN_SECTIONS.length} />
       <View className="flex-row items-center gap-3">
         <IconTile icon={icon} colour={colour} />
         <Heading variant="title" className="flex-1">
@@ -80,7 +74,7 @@ function SectionEditor({ sectionIndex, navigation }) {
         ))}
         {isFull ? (
           <Text variant="caption" tone="muted">
-            This part is full. Remove one to add another.
+            This step is full. Remove one to add another.
           </Text>
         ) : (
           <Button

@@ -1,7 +1,9 @@
 import CloudOff from "lucide-react-native/icons/cloud-off";
+import Phone from "lucide-react-native/icons/phone";
 import Plus from "lucide-react-native/icons/plus";
 
 import { EmergencyButton, HelplineList } from "../../components/support/HelplineList";
+import { useContactActions } from "../../components/support/useContactActions";
 import { Button } from "../../components/ui/Button";
 import { Icon } from "../../components/ui/Icon";
 import { Intro } from "../../components/ui/Intro";
@@ -9,6 +11,7 @@ import { ListGroup, ListRow } from "../../components/ui/ListRow";
 import { Notice } from "../../components/ui/Notice";
 import { Screen } from "../../components/ui/Screen";
 import { Section } from "../../components/ui/Section";
+import { isDialable } from "../../entities/safetyPlan";
 import { useRows } from "../../hooks/useRows";
 import { useSyncStatus } from "../../hooks/useSyncStatus";
 import { PlanSectionCard } from "./PlanSectionCard";
@@ -27,6 +30,7 @@ const INTROS = {
 export function SafetyPlanScreen({ navigation }) {
   const [plan] = useRows("safety_plans");
   const { hasSynced } = useSyncStatus();
+  const { startCall } = useContactActions();
   const filledSections = PLAN_SECTIONS.filter(({ field }) => plan?.[field].length > 0);
   const emptySections = PLAN_SECTIONS.filter((section) => !filledSections.includes(section));
   const isEmpty = filledSections.length === 0;
@@ -34,11 +38,22 @@ export function SafetyPlanScreen({ navigation }) {
   const isEditable = hasSynced || Boolean(plan);
   const editSection = ({ field }) => navigation.navigate("SafetyPlanEditor", { field });
 
-  const footer = isEmpty && isEditable && (
-    <Button label="Start my plan" onPress={() => editSection(PLAN_SECTIONS[0])} />
-  );
+  function renderFooter() {
+    if (isEmpty) return isEditable && <Button label="Start my plan" onPress={() => editSection(PLAN_SECTIONS[0])} />;
+    const contact = plan.contacts.find(({ phone }) => isDialable(phone));
+    return (
+      contact && (
+        <Button
+          icon={Phone}
+          label={`Call ${contact.name || contact.phone} now`}
+          onPress={() => startCall(contact.phone)}
+        />
+      )
+    );
+  }
+
   return (
-    <Screen title="My safety plan" footer={footer}>
+    <Screen title="My safety plan" footer={renderFooter()}>
       <Intro avatar={AVATAR} {...(isEmpty ? INTROS.empty : INTROS.filled)} />
       {!isEditable && (
         <Notice
@@ -56,7 +71,7 @@ export function SafetyPlanScreen({ navigation }) {
         />
       ))}
       {isEditable && emptySections.length > 0 && (
-        <Section title={isEmpty ? "Six short parts" : "Add when you’re ready"}>
+        <Section title={isEmpty ? "Six short steps" : "Add when you’re ready"}>
           <ListGroup>
             {emptySections.map((section) => (
               <ListRow

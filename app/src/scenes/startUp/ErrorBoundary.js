@@ -19,7 +19,7 @@ export class ErrorBoundary extends Component {
     return (
       <FailureScreen
         title="Something went wrong"
-        message="It’s nothing you did, and what you wrote is still here."
+        message="It’s nothing you did. What you’ve saved is safe."
         onRetry={() => this.setState({ hasFailed: false })}
       />
     );
