@@ -1,0 +1,97 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import { pressButton, pressControl, typeInto } from "../../../../../dev/testing/interactions";
+import { renderApp } from "../../../../../dev/testing/renderApp";
+import { createWorryFields, launchSignedInDevice } from "../../../../../dev/testing/testDevice";
+
+async function openEditor(device) {
+  await renderApp(device);
+  await pressControl("tab", "Worries");
+  await pressButton("Make a worry");
+}
+
+async function fillNewWorry(title) {
+  const device = await launchSignedInDevice();
+  await openEditor(device);
+  await typeInto("Name your worry", title);
+  await pressControl("checkbox", "Anxiety");
+  return device;
+}
+
+async function openStoredWorry(overrides) {
+  const device = await launchSignedInDevice({ rows: { worries: [createWorryFields(overrides)] } });
+  await renderApp(device);
+  await pressButton(/^Exam stress/);
+  return { ...device, getWorry: () => device.services.store.getRows("worries")[0] };
+}
+
+describe("the editor", () => {
+  it("saves a worry with only a title and a tag", async () => {
+    const { services } = await fillNewWorry("  Exam stress ");
+    await pressButton("Save my worry");
+    await screen.findByText("Things to try");
+    expect(services.store.getRows("worries")).toMatchObject([
+      { title: "Exam stress", tags: ["anxiety"], intensity: 5 },
+    ]);
+  });
+
+  it("keeps a title of 61 characters and asks to trim it", async () => {
+    await fillNewWorry("a".repeat(61));
+    await pressButton("Save my worry");
+    await screen.findAllByText("That’s a bit long. Trim it to fit.");
+    expect(screen.getByLabelText("Name your worry")).toHaveDisplayValue("a".repeat(61));
+  });
+
+  it("reports a full disk and keeps the text on screen", async () => {
+    const { platform } = await fillNewWorry("Exam stress");
+    platform.keyValueStorage.failWrites();
+    await pressButton("Save my worry");
+    await screen.findByText(/Your phone may be full/);
+    expect(screen.getByLabelText("Name your worry")).toHaveDisplayValue("Exam stress");
+  });
+
+  it("restores the draft after the app is killed", async () => {
+    const device = await fillNewWorry("Half a thought");
+    await act(async () => screen.unmount());
+    await openEditor(await device.restart());
+    expect(screen.getByLabelText("Name your worry")).toHaveDisplayValue("Half a thought");
+  });
+
+  it("leaves the notes intact when it is opened and closed at once", async () => {
+    const { getWorry } = await openStoredWorry({ notes: "Maths on Monday" });
+    await pressButton("Edit worry");
+    await pressButton("Back");
+    expect(getWorry().notes).toBe("Maths on Monday");
+  });
+});
+
+describe("the detail screen", () => {
+  it("adds a quick rating to the history", async () => {
+    await openStoredWorry({ intensity: 7 });
+    await pressButton("Rate it now");
+    fireEvent(await screen.findByLabelText("How big does it feel now?"), "valueChange", 4);
+    await pressButton("Save rating");
+    expect(await screen.findByLabelText("How big it’s felt, out of 10: 7, then 4")).toBeOnTheScreen();
+  });
+
+  it("marks a worry resolved", async () => {
+    const { getWorry } = await openStoredWorry();
+    await pressButton("Mark resolved");
+    await waitFor(() => expect(getWorry().status).toBe("resolved"));
+  });
+
+  it("reopens a resolved worry", async () => {
+    const { getWorry } = await openStoredWorry();
+    await pressButton("Mark resolved");
+    await pressButton("Reopen this worry");
+    await screen.findByRole("button", { name: "Mark resolved" });
+    expect(getWorry().status).toBe("active");
+  });
+
+  it("keeps the worry when deleting is not confirmed", async () => {
+    const { getWorry } = await openStoredWorry();
+    await pressButton("Delete worry");
+    await pressButton("Keep it");
+    expect(getWorry().title).toBe("Exam stress");
+  });
+});
