@@ -3,7 +3,10 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 /** Waits for the control, presses it, and lets the updates that follow render. */
 export async function pressControl(role, name) {
   const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
+  // The result of the handler is not returned, since `act` would wait for a handler that awaits the next press.
+  await act(async () => {
+    fireEvent.press(control);
+  });
 }
 
 export function pressButton(name) {
