@@ -1,7 +1,6 @@
+import { getButton, openTab } from "../support/controls";
 import { openFirstItem, openItem, openLibrary } from "../support/library";
 import { expect, setOffline, test } from "../support/test";
-
-const getButton = (page, name) => page.getByRole("button", { name, exact: true });
 
 async function openMemberLibrary(fretless) {
   const rows = { worries: [{ title: "Exam stress", tags: ["anxiety", "stress"] }] };
@@ -21,7 +20,10 @@ test("library browsing", async ({ fretless, capture }) => {
   await getButton(page, "Being you").scrollIntoViewIfNeeded();
   await capture(page, "03-all-topics");
   await getButton(page, "Sleep").click();
-  await page.getByRole("checkbox", { name: /^Favourite/ }).first().click();
+  await page
+    .getByRole("checkbox", { name: /^Favourite/ })
+    .first()
+    .click();
   await capture(page, "04-topic");
   await getButton(page, "Back").click();
   await getButton(page, "Favourites").click();
@@ -34,6 +36,8 @@ test("library search", async ({ fretless, capture }) => {
   await capture(page, "06-search");
   await page.getByRole("searchbox").fill("zebra");
   await capture(page, "07-search-empty");
+  await page.getByRole("searchbox").fill("self harm");
+  await capture(page, "08-search-risk-phrase");
 });
 
 test("library reading", async ({ fretless, capture }) => {
@@ -107,7 +111,7 @@ test("library loading and failure", async ({ fretless, capture }) => {
   const failureSignal = new Promise((resolve) => (failRequest = resolve));
   const prepare = (context) => context.route("**/content-items*", (route) => failureSignal.then(() => route.abort()));
   const page = await fretless.openDevice(await fretless.createMember(), { prepare });
-  await page.getByRole("tab", { name: "Library" }).click();
+  await openTab(page, "Library");
   await capture(page, "50-library-loading");
   failRequest();
   await expect(page.getByText("That didn’t load")).toBeVisible();

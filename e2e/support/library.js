@@ -1,7 +1,8 @@
 import { expect } from "@playwright/test";
+import { openTab } from "./controls";
 
 export async function openLibrary(page) {
-  await page.getByRole("tab", { name: "Library" }).click();
+  await openTab(page, "Library");
   await expect(page.getByRole("heading", { name: "Topics" })).toBeVisible();
 }
 

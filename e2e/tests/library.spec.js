@@ -1,10 +1,11 @@
+import { pressButton } from "../support/controls";
 import { openFirstItem, openItem, openLibrary } from "../support/library";
 import { expect, setOffline, test } from "../support/test";
 
 const ARTICLE_TITLE = "Why you are wide awake at midnight";
 
 async function playUntilPositionAdvances(page) {
-  await page.getByRole("button", { name: "Play", exact: true }).click();
+  await pressButton(page, "Play");
   await expect(page.getByText(/^0:0[2-9]$/)).toBeVisible();
 }
 

@@ -21,7 +21,7 @@ export const TOPICS = {
     "test homework study studying revision college university",
   ),
   anger: createTopic("Anger", "spiky rose angry frown", "angry mad temper rage annoyed frustrated"),
-  overwhelm: createTopic("Feeling overwhelmed", "fuzzy lilac wide gritted", "stress stressed pressure burnout busy"),
+  overwhelm: createTopic("Overwhelm", "fuzzy lilac wide gritted", "overwhelmed stress stressed pressure burnout busy"),
   loneliness: createTopic("Loneliness", "ghost sky dots frown", "lonely alone isolated left out"),
   family: createTopic("Family", "block apricot dots smile", "parents mum mom dad brother sister divorce carer home"),
   bullying: createTopic("Bullying", "horned slate dots frown", "bully bullied bullies teased picked"),

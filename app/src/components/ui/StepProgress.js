@@ -4,8 +4,8 @@ import { ProgressBar } from "./ProgressBar";
 import { Text } from "./Text";
 
 /** The position in a guided sequence, such as "Step 2 of 5", after an optional `title`. */
-export function StepProgress({ title, stepIndex, stepCount }) {
-  const positionText = `Step ${stepIndex + 1} of ${stepCount}`;
+export function StepProgress({ title, noun = "Step", stepIndex, stepCount }) {
+  const positionText = `${noun} ${stepIndex + 1} of ${stepCount}`;
   return (
     <View className="gap-2">
       <Text variant="captionStrong" tone="muted">

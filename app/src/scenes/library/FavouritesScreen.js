@@ -28,7 +28,7 @@ export function FavouritesScreen({ navigation }) {
         <EmptyState
           avatar={EMPTY_AVATAR}
           title="No favourites yet"
-          message="Tap the heart on anything you’d like to find again."
+          message="Tap a heart to keep something here."
           actionLabel="Browse the library"
           onAction={() => navigation.goBack()}
         />

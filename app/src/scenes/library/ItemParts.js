@@ -5,18 +5,18 @@ import { Badge } from "../../components/ui/Notice";
 import { Section } from "../../components/ui/Section";
 import { Heading, Text } from "../../components/ui/Text";
 import { formatDay } from "../../entities/days";
-import { formatMinutes } from "../../entities/formatting";
 import { selectRelatedItems } from "../../entities/librarySuggestions";
 import { getItemTopics } from "../../entities/libraryTopics";
 import { useProfile } from "../../hooks/useRows";
 import { CoverPanel } from "./Cover";
 import { FavouriteButton } from "./FavouriteButton";
 import { ItemRow } from "./ItemRow";
+import { formatItemDuration, joinDetails } from "./itemTypes";
 import { useLibraryItems } from "./useLibrary";
 
 /** `cover` (the item's illustration by default), then its title, details and summary. */
 export function ItemHeader({ item, cover = <CoverPanel item={item} /> }) {
-  const details = [getItemTopics(item)[0]?.label, formatMinutes(item.duration_s)].filter(Boolean).join(" · ");
+  const details = joinDetails([getItemTopics(item)[0]?.label, formatItemDuration(item)]);
   return (
     <>
       {cover}

@@ -1,22 +1,21 @@
 import { memo } from "react";
 
 import { ListRow } from "../../components/ui/ListRow";
-import { formatMinutes } from "../../entities/formatting";
 import { CoverThumbnail } from "./Cover";
 import { FavouriteButton } from "./FavouriteButton";
-import { ITEM_TYPES } from "./itemTypes";
+import { ITEM_TYPES, formatItemDuration, joinDetails } from "./itemTypes";
 import { useIsSavedOffline, useOpenItem } from "./useLibrary";
 
 export const ItemRow = memo(function ItemRow({ item }) {
   const openItem = useOpenItem();
   // On a sensitive item the label would tell anyone holding the phone that the member has read it.
   const hasOfflineLabel = useIsSavedOffline(item) && !item.content_note;
-  const details = [ITEM_TYPES[item.type].label, formatMinutes(item.duration_s), hasOfflineLabel && "saved offline"];
+  const details = [ITEM_TYPES[item.type].label, formatItemDuration(item), hasOfflineLabel && "saved offline"];
   return (
     <ListRow
       isCard
       title={item.title}
-      subtitle={details.filter(Boolean).join(" · ")}
+      subtitle={joinDetails(details)}
       leading={<CoverThumbnail item={item} />}
       trailing={null}
       action={<FavouriteButton item={item} />}

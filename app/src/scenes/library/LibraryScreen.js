@@ -9,9 +9,11 @@ import { TabScreen } from "../../components/ui/TabScreen";
 import { Heading, Text } from "../../components/ui/Text";
 import { formatCount } from "../../entities/formatting";
 import { createSearchIndex, searchItems } from "../../entities/librarySearch";
+import { findRiskCategory } from "../../entities/riskWords";
 import { useSyncStatus } from "../../hooks/useSyncStatus";
 import { createItemList } from "./ItemRow";
 import { LoadFailure } from "./LoadFailure";
+import { SearchHelpNotice } from "./SearchHelpNotice";
 import { SuggestionRow } from "./SuggestionRow";
 import { TopicGrid } from "./TopicGrid";
 import { TypeFilter, filterByType } from "./TypeFilter";
@@ -19,8 +21,9 @@ import { useLibraryItems } from "./useLibrary";
 
 const NO_RESULTS_AVATAR = { shape: "ghost", colour: "lilac", eyes: "wide", mouth: "flat" };
 
-function ResultSummary({ resultCount, onClear }) {
+function ResultSummary({ resultCount, hasRiskPhrase, onClear }) {
   if (resultCount === 0) {
+    if (hasRiskPhrase) return null;
     return (
       <EmptyState
         avatar={NO_RESULTS_AVATAR}
@@ -53,6 +56,7 @@ export function LibraryScreen() {
   const [type, setType] = useState(null);
   const searchIndex = useMemo(() => createSearchIndex(items), [items]);
   const results = useMemo(() => filterByType(searchItems(searchIndex, query), type), [searchIndex, query, type]);
+  const hasRiskPhrase = query !== "" && findRiskCategory(query) !== null;
 
   function clearFilters() {
     setQuery("");
@@ -72,14 +76,15 @@ export function LibraryScreen() {
       }
       list={createItemList(results)}
     >
+      {hasRiskPhrase && <SearchHelpNotice />}
       {items.length === 0 ? (
         <ListPlaceholder {...listStatus} />
       ) : (
         <>
           <TypeFilter items={items} value={type} onChange={setType} />
-          {!isOnline && <Notice icon={WifiOff} message="You’re offline. Anything you’ve opened before still works." />}
+          {!isOnline && <Notice icon={WifiOff} message="You’re offline. Saved items still open." />}
           {query.trim() || type ? (
-            <ResultSummary resultCount={results.length} onClear={clearFilters} />
+            <ResultSummary resultCount={results.length} hasRiskPhrase={hasRiskPhrase} onClear={clearFilters} />
           ) : (
             <>
               <SuggestionRow searchIndex={searchIndex} />

@@ -6,11 +6,24 @@ import { useState } from "react";
 import { View } from "react-native";
 
 import { IconButton } from "../../components/ui/Button";
+import { Icon } from "../../components/ui/Icon";
 import { Slider } from "../../components/ui/Slider";
 import { Text } from "../../components/ui/Text";
+import { Touchable } from "../../components/ui/Touchable";
 import { formatTimer } from "../../entities/formatting";
 
 const SKIP_SECONDS = 10;
+
+function SkipButton({ icon, ...touchableProps }) {
+  return (
+    <Touchable className="items-center justify-center" {...touchableProps}>
+      <Icon icon={icon} size={24} />
+      <Text variant="smallStrong" maxFontSizeMultiplier={1.3}>
+        {SKIP_SECONDS} s
+      </Text>
+    </Touchable>
+  );
+}
 
 /** A seek bar with skip and play buttons. `children` is one more control, at the end of the row. */
 export function PlaybackControls({ playback, expectedDurationSeconds, children }) {
@@ -53,7 +66,7 @@ export function PlaybackControls({ playback, expectedDurationSeconds, children }
       </View>
       <View className="flex-row items-center gap-4">
         <View className="flex-1" />
-        <IconButton
+        <SkipButton
           label={`Back ${SKIP_SECONDS} seconds`}
           icon={RotateCcw}
           onPress={() => playback.seek(positionSeconds - SKIP_SECONDS)}
@@ -66,7 +79,7 @@ export function PlaybackControls({ playback, expectedDurationSeconds, children }
           icon={isPlaying ? Pause : Play}
           onPress={isPlaying ? playback.pause : playback.play}
         />
-        <IconButton
+        <SkipButton
           label={`Forward ${SKIP_SECONDS} seconds`}
           icon={RotateCw}
           onPress={() => playback.seek(positionSeconds + SKIP_SECONDS)}

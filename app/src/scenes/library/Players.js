@@ -1,4 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
 import Captions from "lucide-react-native/icons/captions";
 import CaptionsOff from "lucide-react-native/icons/captions-off";
 import { useEffect, useEffectEvent } from "react";
@@ -6,6 +5,7 @@ import { View } from "react-native";
 
 import { IconButton } from "../../components/ui/Button";
 import { Text } from "../../components/ui/Text";
+import { useIsScreenVisible } from "../../components/ui/useIsScreenVisible";
 import { useServices } from "../../context/ServicesContext";
 import { usePreference } from "../../hooks/usePreference";
 import { CoverPanel } from "./Cover";
@@ -15,19 +15,19 @@ import { PlaybackControls } from "./PlaybackControls";
 const BUFFERING_TIMEOUT_MS = 30_000;
 
 /**
- * Starts `playback` at `startSeconds` once it has loaded, pauses it when the screen is left, and reports a failure.
+ * Starts `playback` at `startSeconds` once it has loaded, pauses it when the screen is covered, and reports a failure.
  * The offline copy is downloaded only once playback is under way, so that it does not delay the start.
  */
 function usePlaybackLifecycle(playback, { item, startSeconds, onFailure }) {
   const { content } = useServices();
-  const isFocused = useIsFocused();
+  const isVisible = useIsScreenVisible();
   const { durationSeconds, positionSeconds, isBuffering, error } = playback.status;
   const isLoaded = durationSeconds > 0;
   const hasAdvanced = positionSeconds > startSeconds;
 
   const startPlayback = useEffectEvent(() => {
     if (startSeconds > 0) playback.seek(startSeconds);
-    if (isFocused) playback.play();
+    if (isVisible) playback.play();
   });
   const pausePlayback = useEffectEvent(() => playback.pause());
   const reportFailure = useEffectEvent(() => onFailure(positionSeconds || startSeconds));
@@ -37,8 +37,8 @@ function usePlaybackLifecycle(playback, { item, startSeconds, onFailure }) {
     if (isLoaded) startPlayback();
   }, [isLoaded]);
   useEffect(() => {
-    if (!isFocused) pausePlayback();
-  }, [isFocused]);
+    if (!isVisible) pausePlayback();
+  }, [isVisible]);
   useEffect(() => {
     if (error) reportFailure();
   }, [error]);

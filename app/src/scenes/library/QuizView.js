@@ -1,16 +1,16 @@
 import Lock from "lucide-react-native/icons/lock";
 import { useState } from "react";
-import { AccessibilityInfo } from "react-native";
+import { AccessibilityInfo, View } from "react-native";
 
 import { Button } from "../../components/ui/Button";
-import { Notice } from "../../components/ui/Notice";
+import { Badge, Notice } from "../../components/ui/Notice";
 import { OptionList } from "../../components/ui/OptionList";
-import { ProgressBar } from "../../components/ui/ProgressBar";
 import { Screen } from "../../components/ui/Screen";
 import { Section } from "../../components/ui/Section";
+import { StepProgress } from "../../components/ui/StepProgress";
 import { Heading, Text } from "../../components/ui/Text";
 import { scoreQuiz } from "../../entities/libraryQuiz";
-import { CoverPanel, getCoverAvatar } from "./Cover";
+import { CoverPanel, createCalmAvatar, getCoverAvatar } from "./Cover";
 import { ItemHeader } from "./ItemParts";
 import { ItemRow } from "./ItemRow";
 import { MarkdownBody } from "./MarkdownBody";
@@ -30,7 +30,6 @@ function QuizIntroduction({ item, onStart }) {
 
 function QuizQuestion({ questions, questionIndex, optionIndex, onAnswer, onMove }) {
   const { text, options } = questions[questionIndex];
-  const progressLabel = `Question ${questionIndex + 1} of ${questions.length}`;
   const footer = (
     <Button
       label={questionIndex === questions.length - 1 ? "See my result" : "Next"}
@@ -40,10 +39,7 @@ function QuizQuestion({ questions, questionIndex, optionIndex, onAnswer, onMove 
   );
   return (
     <Screen title="Quiz" footer={footer} onBack={() => onMove(questionIndex - 1)}>
-      <Text variant="captionStrong" tone="muted" className="-mb-2">
-        {progressLabel}
-      </Text>
-      <ProgressBar label={progressLabel} fraction={(questionIndex + 1) / questions.length} />
+      <StepProgress noun="Question" stepIndex={questionIndex} stepCount={questions.length} />
       <Heading variant="title" maxFontSizeMultiplier={1.5} className="my-2">
         {text}
       </Heading>
@@ -62,12 +58,13 @@ function QuizResult({ item, optionIndexes, onRestart }) {
   const nextItem = useLibraryItems().items.find(({ id }) => id === result.next_item_id);
   return (
     <Screen title="Your result" footer={<Button label="Take it again" variant="secondary" onPress={onRestart} />}>
-      <CoverPanel avatar={{ ...getCoverAvatar(item), eyes: "calm", mouth: "smile" }} className="gap-2 py-6">
-        <Heading variant="title" maxFontSizeMultiplier={1.5} className="text-center">
+      <CoverPanel avatar={createCalmAvatar(getCoverAvatar(item))} />
+      <View className="gap-2">
+        <Heading variant="title" maxFontSizeMultiplier={1.5}>
           {result.title}
         </Heading>
-        <Text variant="bodyStrong">{`Your score: ${score} out of ${maxScore}`}</Text>
-      </CoverPanel>
+        <Badge label={`Your score: ${score} out of ${maxScore}`} />
+      </View>
       <Text>{result.text}</Text>
       <Text variant="caption" tone="muted">
         This is a snapshot to think about. It isn’t a test or a diagnosis.

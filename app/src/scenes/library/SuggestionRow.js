@@ -5,12 +5,11 @@ import { Avatar } from "../../components/avatar/Avatar";
 import { Icon } from "../../components/ui/Icon";
 import { Text } from "../../components/ui/Text";
 import { Touchable } from "../../components/ui/Touchable";
-import { formatMinutes } from "../../entities/formatting";
 import { suggestItems } from "../../entities/librarySuggestions";
 import { useProfile, useRows } from "../../hooks/useRows";
 import { GUTTER, getTint } from "../../styles/tokens";
 import { getCoverAvatar } from "./Cover";
-import { ITEM_TYPES } from "./itemTypes";
+import { ITEM_TYPES, formatItemDuration, joinDetails } from "./itemTypes";
 import { useOpenItem } from "./useLibrary";
 
 const CARD_GAP = 10;
@@ -23,7 +22,7 @@ function SuggestionCard({ item, worry, width }) {
   const avatar = getCoverAvatar(item);
   const { icon, verb } = ITEM_TYPES[item.type];
   const reason = worry ? `For your worry · ${worry.title}` : "For you";
-  const action = `${verb} · ${formatMinutes(item.duration_s)}`;
+  const action = joinDetails([verb, formatItemDuration(item)]);
   return (
     <Touchable
       label={`${reason}: ${item.title}, ${action}`}

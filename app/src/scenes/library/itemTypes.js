@@ -6,6 +6,8 @@ import ListChecks from "lucide-react-native/icons/list-checks";
 import Play from "lucide-react-native/icons/play";
 import Smartphone from "lucide-react-native/icons/smartphone";
 
+import { formatMinutes } from "../../entities/formatting";
+
 /** Each content type in the order of the filters. */
 export const ITEM_TYPES = {
   article: { label: "Article", pluralLabel: "Articles", verb: "Read", icon: BookOpen },
@@ -16,3 +18,8 @@ export const ITEM_TYPES = {
   app_suggestion: { label: "App", pluralLabel: "Apps", verb: "See the app", icon: Smartphone },
   strategy: { label: "Thing to try", pluralLabel: "Things to try", verb: "Try it", icon: Footprints },
 };
+
+/** Returns null for an app, where the time to read about it would be mistaken for the time to use it. */
+export const formatItemDuration = (item) => (item.type === "app_suggestion" ? null : formatMinutes(item.duration_s));
+
+export const joinDetails = (details) => details.filter(Boolean).join(" · ");

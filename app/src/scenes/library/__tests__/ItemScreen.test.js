@@ -2,7 +2,8 @@ import { screen } from "@testing-library/react-native";
 import { Image } from "react-native";
 
 import { createContentItem } from "../../../../../dev/testing/contentItems";
-import { listRowTitles, openRow, pressControl, renderItem, renderLibrary, setOnline } from "./renderLibrary";
+import { pressButton, pressControl } from "../../../../../dev/testing/interactions";
+import { listRowTitles, openRow, renderItem, renderLibrary, setOnline } from "./renderLibrary";
 
 const article = createContentItem("Sleep");
 
@@ -24,7 +25,7 @@ describe("article", () => {
   test("opens an https link and leaves another scheme as text", async () => {
     const { platform } = await renderItem({ ...article, body_md: "[Safe](https://example.com/) [Other](intent://x)" });
 
-    await pressControl("Safe", "link");
+    await pressControl("link", "Safe");
 
     expect(platform.linking.openedUrls).toEqual(["https://example.com/"]);
     expect(screen.getAllByRole("link")).toHaveLength(1);
@@ -51,17 +52,17 @@ describe("content note", () => {
     expect(screen.getByText("This talks about grief.")).toBeOnTheScreen();
     expect(server.requests.map(({ path }) => path)).not.toContain(`/content-items/${item.id}`);
 
-    await pressControl("Open it");
+    await pressButton("Open it");
 
     expect(await screen.findByText("The body.")).toBeOnTheScreen();
   });
 
   test("does not reveal in the list that the item was read", async () => {
     await renderItem(item);
-    await pressControl("Open it");
+    await pressButton("Open it");
     await screen.findByText("The body.");
 
-    await pressControl("Back");
+    await pressButton("Back");
 
     expect(await screen.findByText("Article · 3 min")).toBeOnTheScreen();
   });
@@ -85,7 +86,7 @@ describe("unavailable item", () => {
     server.content.items = [otherItem];
     await openRow(article);
 
-    await pressControl("Go back");
+    await pressButton("Go back");
 
     expect(listRowTitles()).toEqual(["Other"]);
   });
@@ -94,7 +95,7 @@ describe("unavailable item", () => {
 test("opens a suggested app's website", async () => {
   const { platform } = await renderItem({ ...article, type: "app_suggestion", url: "https://example.com/app" });
 
-  await pressControl("Visit its website");
+  await pressButton("Visit its website");
 
   expect(platform.linking.openedUrls).toEqual(["https://example.com/app"]);
 });
@@ -115,7 +116,7 @@ describe("quiz", () => {
 
   async function startQuiz() {
     await renderItem(quiz, [article]);
-    await pressControl("Start the quiz");
+    await pressButton("Start the quiz");
   }
 
   test.each([
@@ -123,11 +124,11 @@ describe("quiz", () => {
     ["Often", "Your score: 4 out of 4", "Charged up"],
   ])("gives a score, its reading and a next item after Often and %s", async (answer, score, title) => {
     await startQuiz();
-    await pressControl("Often", "radio");
-    await pressControl("Next");
-    await pressControl(answer, "radio");
+    await pressControl("radio", "Often");
+    await pressButton("Next");
+    await pressControl("radio", answer);
 
-    await pressControl("See my result");
+    await pressButton("See my result");
 
     expect(screen.getByText(score)).toBeOnTheScreen();
     expect(screen.getByRole("heading", { name: title })).toBeOnTheScreen();
@@ -142,10 +143,10 @@ describe("quiz", () => {
 
   test("keeps the answer when the member goes back", async () => {
     await startQuiz();
-    await pressControl("Often", "radio");
-    await pressControl("Next");
+    await pressControl("radio", "Often");
+    await pressButton("Next");
 
-    await pressControl("Back");
+    await pressButton("Back");
 
     expect(screen.getByRole("radio", { name: "Often" })).toBeChecked();
   });

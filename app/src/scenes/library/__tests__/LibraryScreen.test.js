@@ -2,8 +2,9 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { HttpError, createFakeServer } from "../../../../../dev/fakeServer";
 import { createContentItem, createMediaItem } from "../../../../../dev/testing/contentItems";
+import { pressButton, pressControl } from "../../../../../dev/testing/interactions";
 import { createWorryFields } from "../../../../../dev/testing/testDevice";
-import { listRowTitles, openRow, pressControl, renderLibrary, setOnline } from "./renderLibrary";
+import { listRowTitles, openRow, renderLibrary, setOnline } from "./renderLibrary";
 
 const article = createContentItem("exams", { title: "Exam week", topic: ["school"], tags: ["anxiety"] });
 const podcast = createMediaItem("switch-off", { title: "Switching off", topic: ["sleep"] });
@@ -24,25 +25,35 @@ test("narrows the list as the member types, without a request", async () => {
 test("filters by type", async () => {
   await renderLibrary(items);
 
-  await pressControl("Podcasts", "radio");
+  await pressControl("radio", "Podcasts");
 
   expect(listRowTitles()).toEqual(["Switching off"]);
 });
 
 test("clears a search and a filter that match nothing", async () => {
   await renderLibrary(items);
-  await pressControl("Podcasts", "radio");
+  await pressControl("radio", "Podcasts");
   searchFor("exam");
 
-  await pressControl("Show everything");
+  await pressButton("Show everything");
 
   expect(listRowTitles().sort()).toEqual(["Exam week", "Switching off"]);
+});
+
+test("offers help instead of an empty result for a risk phrase", async () => {
+  await renderLibrary(items);
+  searchFor("i want to die");
+  expect(screen.queryByText("Nothing matches that")).toBeNull();
+
+  await pressButton("Talk to someone now");
+
+  expect(await screen.findByText("Someone will listen")).toBeOnTheScreen();
 });
 
 test("lists one topic's items", async () => {
   await renderLibrary(items);
 
-  await pressControl("Sleep");
+  await pressButton("Sleep");
 
   expect(listRowTitles()).toEqual(["Switching off"]);
 });
@@ -58,17 +69,17 @@ test("suggests an item for an active worry", async () => {
 test("adds a favourite offline", async () => {
   await setOnline(await renderLibrary(items), false);
 
-  await pressControl("Favourite: Switching off", "checkbox");
-  await pressControl("Favourites");
+  await pressControl("checkbox", "Favourite: Switching off");
+  await pressButton("Favourites");
 
   expect(listRowTitles()).toEqual(["Switching off"]);
 });
 
 test("shows the empty state once the last favourite is removed", async () => {
   await renderLibrary(items, { rows: { favourites: [{ item_id: article.id }] } });
-  await pressControl("Favourites");
+  await pressButton("Favourites");
 
-  await pressControl("Favourite: Exam week", "checkbox");
+  await pressControl("checkbox", "Favourite: Exam week");
 
   expect(await screen.findByText("No favourites yet")).toBeOnTheScreen();
 });
@@ -77,7 +88,7 @@ test("says when a favourite could not be saved", async () => {
   const { platform } = await renderLibrary(items);
   platform.keyValueStorage.failWrites();
 
-  await pressControl("Favourite: Exam week", "checkbox");
+  await pressControl("checkbox", "Favourite: Exam week");
 
   expect(await screen.findByText(/^That didn’t save/)).toBeOnTheScreen();
 });
@@ -86,7 +97,7 @@ test("labels a viewed item as saved offline", async () => {
   await renderLibrary(items);
   await openRow(article);
 
-  await pressControl("Back");
+  await pressButton("Back");
 
   expect(await screen.findByText("Article · 3 min · saved offline")).toBeOnTheScreen();
 });
@@ -97,7 +108,7 @@ test("loads the list on retry after a failure", async () => {
   await renderLibrary([], { server });
   server.setRoute("GET /content-items", () => ({ version: "1", items }));
 
-  await pressControl("Try again");
+  await pressButton("Try again");
 
   expect(await screen.findByText("Topics")).toBeOnTheScreen();
 });

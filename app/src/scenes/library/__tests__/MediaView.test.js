@@ -1,18 +1,19 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { createContentItem, createMediaItem } from "../../../../../dev/testing/contentItems";
-import { openRow, pressControl, renderItem, setOnline } from "./renderLibrary";
+import { pressButton, pressControl } from "../../../../../dev/testing/interactions";
+import { openRow, renderItem, setOnline } from "./renderLibrary";
 
 const podcast = createMediaItem("Calm");
 const video = createMediaItem("Clip", { type: "video", captions: [{ start_s: 2, end_s: 4, text: "Breathe out." }] });
 
 async function playItem(item, otherItems) {
   const { media } = (await renderItem(item, otherItems)).platform;
-  await pressControl("Play");
+  await pressButton("Play");
   return { media, updateStatus: (changes) => act(async () => media.updateStatus(changes)) };
 }
 
-afterEach(() => jest.useRealTimers());
+jest.useFakeTimers();
 
 test("shows the size and the transcript, and loads no media before Play", async () => {
   const { platform } = await renderItem(podcast);
@@ -34,7 +35,7 @@ test("streams on Play and saves an offline copy once it advances", async () => {
 test("skips forward by 10 s", async () => {
   await playItem(podcast);
 
-  await pressControl("Forward 10 seconds");
+  await pressButton("Forward 10 seconds");
 
   expect(screen.getByText("0:10")).toBeOnTheScreen();
 });
@@ -56,7 +57,7 @@ test("shows the caption for the position until captions are turned off", async (
   await updateStatus({ positionSeconds: 3 });
   expect(screen.getByText("Breathe out.")).toBeOnTheScreen();
 
-  await pressControl("Captions", "switch");
+  await pressControl("switch", "Captions");
 
   expect(screen.queryByText("Breathe out.")).toBeNull();
 });
@@ -70,19 +71,26 @@ test("pauses when another screen opens", async () => {
   expect(media.getStatus().isPlaying).toBe(false);
 });
 
+test("pauses when the help sheet opens", async () => {
+  const { media } = await playItem(podcast);
+
+  await pressButton("Need help now");
+
+  expect(media.getStatus().isPlaying).toBe(false);
+});
+
 test("resumes from where playback failed", async () => {
   const { media, updateStatus } = await playItem(podcast);
   await updateStatus({ positionSeconds: 20, isPlaying: false, error: "connection lost" });
   await updateStatus({ positionSeconds: 0, error: null });
 
-  await pressControl("Try again");
+  await pressButton("Try again");
 
   expect(media.getStatus()).toMatchObject({ positionSeconds: 20, isPlaying: true });
 });
 
 test("reports 30 s of buffering as a failure", async () => {
   const { updateStatus } = await playItem(podcast);
-  jest.useFakeTimers();
   await updateStatus({ isBuffering: true });
   expect(screen.getByText("Loading…")).toBeOnTheScreen();
 

@@ -1,24 +1,20 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { createFakeServer } from "../../../../../dev/fakeServer";
+import { pressButton, pressControl } from "../../../../../dev/testing/interactions";
 import { renderApp } from "../../../../../dev/testing/renderApp";
 import { launchSignedInDevice } from "../../../../../dev/testing/testDevice";
-
-export async function pressControl(name, role = "button") {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
-}
 
 /** Renders the app on its Library tab and returns the device. */
 export async function renderLibrary(contentItems, { server = createFakeServer({ contentItems }), rows } = {}) {
   const device = await launchSignedInDevice({ server, rows });
   await device.services.content.refresh();
   await renderApp(device);
-  await pressControl("Library", "tab");
+  await pressControl("tab", "Library");
   return device;
 }
 
-export const openRow = (item) => pressControl(new RegExp(`^${item.title}, `));
+export const openRow = (item) => pressButton(new RegExp(`^${item.title}, `));
 
 export async function renderItem(item, otherItems = []) {
   const device = await renderLibrary([item, ...otherItems]);

@@ -1,0 +1,12 @@
+import { useIsFocused } from "@react-navigation/native";
+
+import { useAppLock } from "../../hooks/useAppLock";
+import { useIsSheetOpen } from "./SheetHost";
+
+/** Returns false while another screen, a sheet or the app lock covers the calling screen. */
+export function useIsScreenVisible() {
+  const isFocused = useIsFocused();
+  const isSheetOpen = useIsSheetOpen();
+  const { isLocked } = useAppLock();
+  return isFocused && !isSheetOpen && !isLocked;
+}
