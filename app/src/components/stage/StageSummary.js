@@ -5,7 +5,7 @@ import { getTint } from "../../styles/tokens";
 import { Avatar } from "../avatar/Avatar";
 import { Heading, Text } from "../ui/Text";
 
-const STAGE_AVATARS = {
+export const STAGE_AVATARS = {
   precontemplation: { shape: "ghost", colour: "sky", eyes: "dots", mouth: "flat" },
   contemplation: { shape: "cloud", colour: "lilac", eyes: "dots", mouth: "wavy" },
   preparation: { shape: "drop", colour: "sun", eyes: "dots", mouth: "smile" },

@@ -1,15 +1,56 @@
+import Compass from "lucide-react-native/icons/compass";
+
+import { MoodTrendNotice } from "../../components/mood/MoodTrendNotice";
+import { LevelBar } from "../../components/plan/LevelBar";
+import { QuestList } from "../../components/plan/QuestList";
 import { SyncStatus } from "../../components/sync/SyncStatus";
+import { ListRow } from "../../components/ui/ListRow";
+import { Section } from "../../components/ui/Section";
 import { TabScreen } from "../../components/ui/TabScreen";
-import { formatStage } from "../../entities/stages";
+import { isReassessmentDue } from "../../entities/reassessment";
+import { useDailyQuests } from "../../hooks/useDailyQuests";
 import { useProfile } from "../../hooks/useRows";
+import { useToday } from "../../hooks/useToday";
+import { GoalsSection } from "./GoalsSection";
+import { StageLink } from "./StageLink";
+import { TodayMoodCard } from "./TodayMoodCard";
+import { useGreeting } from "./useGreeting";
+import { useReminderTaps } from "./useReminderTaps";
 import { WorriesSection } from "./WorriesSection";
 
-export function HomeScreen() {
+export function HomeScreen({ navigation }) {
   const profile = useProfile();
+  const today = useToday();
+  const greeting = useGreeting();
+  const dailyQuests = useDailyQuests();
+  useReminderTaps();
+
+  const headerContent = (
+    <>
+      <StageLink stage={profile.stage} />
+      <LevelBar isOnHeader />
+    </>
+  );
   return (
-    <TabScreen title={`Hi, ${profile.nickname}`} subtitle={formatStage(profile.stage)}>
+    <TabScreen title={`${greeting}, ${profile.nickname}`} headerContent={headerContent}>
       <SyncStatus />
+      <TodayMoodCard />
+      <MoodTrendNotice />
+      {isReassessmentDue(profile, today) && (
+        <ListRow
+          isCard
+          icon={Compass}
+          colour="mint"
+          title="Does your plan still fit?"
+          subtitle="Five quick questions, once a month"
+          onPress={() => navigation.navigate("ReadinessQuiz")}
+        />
+      )}
       <WorriesSection />
+      <Section title="Today’s quests" actionLabel="Goals" onAction={() => navigation.navigate("Goals")}>
+        <QuestList {...dailyQuests} />
+      </Section>
+      <GoalsSection />
     </TabScreen>
   );
 }

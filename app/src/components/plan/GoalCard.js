@@ -1,0 +1,36 @@
+import { useNavigation } from "@react-navigation/native";
+import { View } from "react-native";
+
+import {
+  AREA_LABELS,
+  formatWeekCount,
+  getCheckedDays,
+  getWeekProgress,
+  hasGoalEnded,
+} from "../../entities/goals";
+import { useRows } from "../../hooks/useRows";
+import { useToday } from "../../hooks/useToday";
+import { CARD_CLASS_NAME } from "../ui/Card";
+import { ListRow } from "../ui/ListRow";
+import { GoalWeek } from "./GoalWeek";
+import { ProgressRing } from "./ProgressRing";
+
+/** An active goal with this week's ring and days. */
+export function GoalCard({ goal }) {
+  const navigation = useNavigation();
+  const today = useToday();
+  const checkedDays = getCheckedDays(useRows("goal_checks"), goal.id);
+  const { days, checkedCount, percent } = getWeekProgress(goal, checkedDays, today);
+  const status = hasGoalEnded(goal, today) ? "Reached its end date" : formatWeekCount(goal, checkedCount);
+  return (
+    <View className={CARD_CLASS_NAME}>
+      <ListRow
+        leading={<ProgressRing label={`${goal.title}, this week’s progress`} percent={percent} />}
+        title={goal.title}
+        subtitle={`${AREA_LABELS[goal.area]} · ${status}`}
+        onPress={() => navigation.navigate("GoalDetail", { goalId: goal.id })}
+      />
+      <GoalWeek goal={goal} days={days} checkedDays={checkedDays} today={today} />
+    </View>
+  );
+}

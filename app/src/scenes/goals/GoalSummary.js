@@ -1,0 +1,63 @@
+import { View } from "react-native";
+
+import { AREA_TILES } from "../../components/plan/areaTiles";
+import { GoalWeek } from "../../components/plan/GoalWeek";
+import { ProgressRing } from "../../components/plan/ProgressRing";
+import { CARD_CLASS_NAME } from "../../components/ui/Card";
+import { IconTile } from "../../components/ui/Icon";
+import { Badge } from "../../components/ui/Notice";
+import { Heading, Text } from "../../components/ui/Text";
+import { formatDay } from "../../entities/days";
+import { formatCount } from "../../entities/formatting";
+import {
+  AREA_LABELS,
+  formatTarget,
+  formatWeekCount,
+  formatWeekRange,
+  getWeekProgress,
+  GOAL_STATUS_LABELS,
+} from "../../entities/goals";
+import { getTint } from "../../styles/tokens";
+
+export function GoalSummary({ goal, checkedDays }) {
+  const tile = AREA_TILES[goal.area];
+  const details = [
+    AREA_LABELS[goal.area],
+    formatTarget(goal.target_per_week),
+    goal.end_date && `until ${formatDay(goal.end_date, "D MMM YYYY")}`,
+  ];
+  const badges = [GOAL_STATUS_LABELS[goal.status], `${formatCount(checkedDays.size, "day")} ticked`];
+  return (
+    <View className="gap-2 rounded-card p-4" style={{ backgroundColor: getTint(tile.colour) }}>
+      <View className="flex-row items-center justify-between gap-3">
+        <IconTile {...tile} />
+        <View className="shrink">
+          <Badge kind="plain" label={badges.filter(Boolean).join(" · ")} />
+        </View>
+      </View>
+      <View>
+        <Heading variant="title">{goal.title}</Heading>
+        <Text variant="caption">{details.filter(Boolean).join(" · ")}</Text>
+      </View>
+    </View>
+  );
+}
+
+export function CurrentWeekCard({ goal, checkedDays, today }) {
+  const { days, checkedCount, percent } = getWeekProgress(goal, checkedDays, today);
+  return (
+    <View className={CARD_CLASS_NAME}>
+      <View className="flex-row items-center gap-4 p-4">
+        <ProgressRing label="This week’s progress" percent={percent} size={104} />
+        <View className="flex-1">
+          <Heading variant="cardTitle">This week</Heading>
+          <Text>{formatWeekCount(goal, checkedCount)}</Text>
+          <Text variant="caption" tone="muted">
+            {formatWeekRange(days)}
+          </Text>
+        </View>
+      </View>
+      <GoalWeek goal={goal} days={days} checkedDays={checkedDays} today={today} />
+    </View>
+  );
+}

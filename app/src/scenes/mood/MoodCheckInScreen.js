@@ -1,0 +1,134 @@
+import { useState } from "react";
+
+import { MoodPicker } from "../../components/mood/MoodPicker";
+import { Button } from "../../components/ui/Button";
+import { Card } from "../../components/ui/Card";
+import { DraftNotice } from "../../components/ui/DraftNotice";
+import { Field } from "../../components/ui/Field";
+import { ErrorNotice } from "../../components/ui/Notice";
+import { Screen } from "../../components/ui/Screen";
+import { Skeleton } from "../../components/ui/Skeleton";
+import { Stepper } from "../../components/ui/Stepper";
+import { TextField } from "../../components/ui/TextField";
+import { showToast } from "../../components/ui/Toast";
+import { useServices } from "../../context/ServicesContext";
+import { addDays } from "../../entities/days";
+import { getFieldErrorMessage } from "../../entities/errorMessages";
+import { LIMITS } from "../../entities/generated/contract";
+import { findMoodEntry, formatEntryDay, getMoodDraftKey, normaliseEmotions } from "../../entities/moods";
+import { getFieldErrors, getMoodDateError } from "../../entities/rowSchemas";
+import { useAsyncAction } from "../../hooks/useAsyncAction";
+import { useDraft } from "../../hooks/useDraft";
+import { useAreTablesLoaded, useRows } from "../../hooks/useRows";
+import { useToday } from "../../hooks/useToday";
+import { EmotionsField } from "./EmotionsField";
+import { LinkedWorryField } from "./LinkedWorryField";
+
+const TITLE = "Check-in";
+const EMPTY_ENTRY = { mood: null, emotions: [], note: null, worry_id: null };
+
+/** A step to a day that cannot be logged stays on `day` and says why. */
+function DayPicker({ day, onChange }) {
+  const today = useToday();
+  const [stepError, setStepError] = useState(null);
+  const errorCode = stepError ?? getMoodDateError(day, today);
+
+  function stepBy(dayCount) {
+    const nextDay = addDays(day, dayCount);
+    const dateError = getMoodDateError(nextDay, today);
+    setStepError(dateError);
+    if (!dateError) onChange(nextDay);
+  }
+
+  return (
+    <>
+      <Stepper
+        valueText={formatEntryDay(day, today)}
+        previous={{ label: "Previous day", onPress: () => stepBy(-1) }}
+        next={{ label: "Next day", onPress: () => stepBy(1) }}
+      />
+      <ErrorNotice error={errorCode && { code: errorCode }} />
+    </>
+  );
+}
+
+function CheckInForm({ day, onChangeDay, onSaved }) {
+  const { store, platform } = useServices();
+  // The draft holds only the changed fields, so that it keeps edits made on another device.
+  const draft = useDraft(getMoodDraftKey(day), {});
+  const entry = { ...EMPTY_ENTRY, ...findMoodEntry(useRows("mood_entries"), day), ...draft.value };
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const fieldErrors = getFieldErrors("mood_entries", entry);
+  const errors = {
+    mood: getFieldErrorMessage(fieldErrors.mood, "Pick the face that’s closest."),
+    note: getFieldErrorMessage(fieldErrors.note),
+  };
+  const visibleErrors = isSubmitted ? errors : {};
+  const changeField = (name) => (value) => draft.setValue((fields) => ({ ...fields, [name]: value }));
+
+  const save = useAsyncAction(async () => {
+    setIsSubmitted(true);
+    const firstError = errors.mood ?? errors.note;
+    if (firstError) return showToast(firstError, "error");
+    await store.saveRow("mood_entries", { ...draft.value, logged_for: day });
+    platform.haptics.playSuccess();
+    showToast("Check-in saved");
+    onSaved();
+    return draft.clearDraft();
+  });
+
+  const footer = (
+    <>
+      <ErrorNotice error={save.error ?? draft.error} />
+      <Button label="Save check-in" isLoading={save.isPending} onPress={save.run} />
+    </>
+  );
+  return (
+    <Screen title={TITLE} footer={footer}>
+      <DraftNotice draft={draft} />
+      <Card className="gap-2" style={{ paddingTop: 6, paddingBottom: 10 }}>
+        <DayPicker day={day} onChange={onChangeDay} />
+        <Field error={visibleErrors.mood}>
+          <MoodPicker label="Your mood" value={entry.mood} onChange={changeField("mood")} />
+        </Field>
+      </Card>
+      <EmotionsField
+        mood={entry.mood}
+        emotions={normaliseEmotions(entry.emotions)}
+        onChange={changeField("emotions")}
+      />
+      <TextField
+        label="Note (optional)"
+        placeholder="What’s been going on?"
+        multiline
+        value={entry.note ?? ""}
+        onChangeText={changeField("note")}
+        lengthLimit={LIMITS.MoodNote.maxLength}
+        error={visibleErrors.note}
+      />
+      <LinkedWorryField worryId={entry.worry_id} onChange={changeField("worry_id")} />
+    </Screen>
+  );
+}
+
+export function MoodCheckInScreen({ navigation, route }) {
+  // The day is fixed on opening, so that midnight does not replace the form while the member types.
+  const [openingDay] = useState(useToday());
+  const day = route.params?.day ?? openingDay;
+
+  if (!useAreTablesLoaded("mood_entries")) {
+    return (
+      <Screen title={TITLE}>
+        <Skeleton heights={[148, 240, 104]} />
+      </Screen>
+    );
+  }
+  return (
+    <CheckInForm
+      key={day}
+      day={day}
+      onChangeDay={(nextDay) => navigation.setParams({ day: nextDay })}
+      onSaved={() => navigation.goBack()}
+    />
+  );
+}
