@@ -15,6 +15,7 @@ const ERROR_MESSAGES = {
   validation_failed: "Something here doesn’t look right. Check it and try again.",
   date_in_future: "That day hasn’t happened yet. Pick today or an earlier day.",
   date_too_old: "You can only fill in the last 7 days.",
+  goal_ended: "That’s after this goal’s end date. Edit the goal to keep going.",
   row_deleted: "This was deleted, maybe on another device.",
   row_limit_reached: "Your account is full. Delete a few old things to make room.",
 };

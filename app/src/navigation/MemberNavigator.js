@@ -1,3 +1,4 @@
+import { CelebrationHost } from "../components/plan/CelebrationHost";
 import { SupportCard } from "../components/support/SupportCard";
 import { MindfulnessScreen } from "../scenes/activities/MindfulnessScreen";
 import { AppLockPinScreen } from "../scenes/appLock/AppLockPinScreen";
@@ -8,9 +9,15 @@ import { EntryScreen } from "../scenes/journal/EntryScreen";
 import { JournalScreen } from "../scenes/journal/JournalScreen";
 import { PromptsScreen } from "../scenes/journal/PromptsScreen";
 import { ThoughtCheckScreen } from "../scenes/journal/ThoughtCheckScreen";
+import { GoalDetailScreen } from "../scenes/goals/GoalDetailScreen";
+import { GoalEditorScreen } from "../scenes/goals/GoalEditorScreen";
+import { GoalsScreen } from "../scenes/goals/GoalsScreen";
 import { FavouritesScreen } from "../scenes/library/FavouritesScreen";
 import { ItemScreen } from "../scenes/library/ItemScreen";
 import { TopicScreen } from "../scenes/library/TopicScreen";
+import { MoodCheckInScreen } from "../scenes/mood/MoodCheckInScreen";
+import { ReadinessQuizScreen } from "../scenes/onboarding/ReadinessQuizScreen";
+import { StageScreen } from "../scenes/onboarding/StageScreen";
 import { SafetyPlanEditorScreen } from "../scenes/safetyPlan/SafetyPlanEditorScreen";
 import { SafetyPlanScreen } from "../scenes/safetyPlan/SafetyPlanScreen";
 import { SettingsScreen } from "../scenes/settings/SettingsScreen";
@@ -30,6 +37,12 @@ const SCREENS = {
   WorryDetail: WorryDetailScreen,
   Strategy: StrategyScreen,
   HelpfulStrategies: HelpfulStrategiesScreen,
+  MoodCheckIn: MoodCheckInScreen,
+  Goals: GoalsScreen,
+  GoalEditor: GoalEditorScreen,
+  GoalDetail: GoalDetailScreen,
+  Stage: StageScreen,
+  ReadinessQuiz: ReadinessQuizScreen,
   LibraryItem: ItemScreen,
   LibraryTopic: TopicScreen,
   LibraryFavourites: FavouritesScreen,
@@ -51,7 +64,9 @@ const SCREENS = {
 export function MemberNavigator() {
   return (
     <>
-      <AppStack screens={SCREENS} />
+      <CelebrationHost>
+        <AppStack screens={SCREENS} />
+      </CelebrationHost>
       <SupportCard />
     </>
   );

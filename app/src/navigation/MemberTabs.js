@@ -1,6 +1,7 @@
 import { createMaterialTopTabNavigator } from "@react-navigation/material-top-tabs";
 import BookOpen from "lucide-react-native/icons/book-open";
 import Cloud from "lucide-react-native/icons/cloud";
+import FaceSlightlySmiling from "lucide-react-native/icons/face-slightly-smiling";
 import House from "lucide-react-native/icons/house";
 import Wind from "lucide-react-native/icons/wind";
 import { View } from "react-native";
@@ -8,6 +9,7 @@ import { View } from "react-native";
 import { ActivitiesScreen } from "../scenes/activities/ActivitiesScreen";
 import { HomeScreen } from "../scenes/home/HomeScreen";
 import { LibraryScreen } from "../scenes/library/LibraryScreen";
+import { MoodScreen } from "../scenes/mood/MoodScreen";
 import { WorriesScreen } from "../scenes/worries/WorriesScreen";
 import { TabBar } from "./TabBar";
 
@@ -22,6 +24,7 @@ export function MemberTabs() {
       <Tab.Navigator tabBarPosition="bottom" tabBar={(props) => <TabBar {...props} />} screenOptions={SCREEN_OPTIONS}>
         <Tab.Screen name="Home" component={HomeScreen} options={{ icon: House }} />
         <Tab.Screen name="Worries" component={WorriesScreen} options={{ icon: Cloud }} />
+        <Tab.Screen name="Mood" component={MoodScreen} options={{ icon: FaceSlightlySmiling }} />
         <Tab.Screen name="Library" component={LibraryScreen} options={{ icon: BookOpen }} />
         <Tab.Screen name="Activities" component={ActivitiesScreen} options={{ icon: Wind }} />
       </Tab.Navigator>

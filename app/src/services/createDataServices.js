@@ -20,6 +20,7 @@ export function createDataServices({ platform, apiUrl, fetch, getDeviceTime = ()
   const clock = createClock({ deviceStorage, getDeviceTime });
   const preferences = createValueCache(deviceStorage, "preferences/");
   const drafts = createValueCache(storage, "drafts/");
+  const accountValues = createValueCache(storage, "values/");
   const store = createRowStore({ storage, clock, random });
   const api = createApiClient({
     baseUrl: apiUrl,
@@ -30,8 +31,9 @@ export function createDataServices({ platform, apiUrl, fetch, getDeviceTime = ()
   const sync = createSyncService({ api, store, storage, clock, platform });
   const revocationQueue = createRevocationQueue({ api, platform });
   const accountData = {
-    open: (userId, profile) => Promise.all([store.open(userId, profile), drafts.load(), sync.loadProgress()]),
-    close: () => Promise.all([store.close(), drafts.unload()]),
+    open: (userId, profile) =>
+      Promise.all([store.open(userId, profile), drafts.load(), accountValues.load(), sync.loadProgress()]),
+    close: () => Promise.all([store.close(), drafts.unload(), accountValues.unload()]),
   };
   const sessionManager = createSessionManager({ secureStore, accountStorage, accountData, revocationQueue });
   const auth = createAuthService({ api, sessionManager, revocationQueue, platform });
@@ -57,5 +59,18 @@ export function createDataServices({ platform, apiUrl, fetch, getDeviceTime = ()
     sync.disable();
   }
 
-  return { api, auth, store, sync, clock, drafts, preferences, accountStorage: storage, deviceStorage, start, stop };
+  return {
+    api,
+    auth,
+    store,
+    sync,
+    clock,
+    drafts,
+    preferences,
+    accountValues,
+    accountStorage: storage,
+    deviceStorage,
+    start,
+    stop,
+  };
 }

@@ -2,6 +2,7 @@ import { createAppLockService } from "./appLock/appLockService";
 import { createContentService } from "./content/contentService";
 import { createCrashLog } from "./crashLog/crashLog";
 import { createDataServices } from "./createDataServices";
+import { createReminderService } from "./reminders/reminderService";
 import { createServiceInfo } from "./serviceInfo/serviceInfo";
 import { createSupportCardService } from "./supportCard/supportCardService";
 
@@ -13,12 +14,16 @@ export function createServices({ platform, apiUrl, fetch, getDeviceTime }) {
   const dataServices = createDataServices({ platform, apiUrl, fetch, getDeviceTime });
   const { api, auth, store, clock, drafts, deviceStorage, preferences, accountStorage } = dataServices;
 
-  auth.addListener("wipe", () => platform.notifier.cancel());
   auth.addListener("wipe", () => platform.files.removeAll());
 
   const content = createContentService({ api, storage: accountStorage, store, platform });
   auth.addListener("signIn", () => store.getProfile().role === "member" && content.enable());
   auth.addListener("signOut", content.disable);
+
+  const reminders = createReminderService({ store, platform });
+  auth.addListener("signIn", reminders.enable);
+  auth.addListener("signOut", reminders.disable);
+  auth.addListener("wipe", reminders.cancel);
 
   const serviceInfo = createServiceInfo({ api, auth, preferences });
 
@@ -39,8 +44,9 @@ export function createServices({ platform, apiUrl, fetch, getDeviceTime }) {
     crashLog.stop();
     appLock.stop();
     content.disable();
+    reminders.disable();
     dataServices.stop();
   }
 
-  return { platform, ...dataServices, content, serviceInfo, supportCard, appLock, crashLog, start, stop };
+  return { platform, ...dataServices, content, reminders, serviceInfo, supportCard, appLock, crashLog, start, stop };
 }

@@ -1,13 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 
-import {
-  AREA_LABELS,
-  formatWeekCount,
-  getCheckedDays,
-  getWeekProgress,
-  hasGoalEnded,
-} from "../../entities/goals";
+import { AREA_LABELS, formatWeekCount, getCheckedDays, getWeekProgress, hasGoalEnded } from "../../entities/goals";
 import { useRows } from "../../hooks/useRows";
 import { useToday } from "../../hooks/useToday";
 import { CARD_CLASS_NAME } from "../ui/Card";

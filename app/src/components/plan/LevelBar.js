@@ -21,7 +21,7 @@ export function LevelBar({ isOnHeader = false }) {
           label={`Progress to level ${level + 1}`}
           fraction={levelXp / XP_PER_LEVEL}
           tone={isOnHeader ? "highlight" : "primary"}
- trackTone={isOnHeader ? "headerTrack" : "border"}
+          trackTone={isOnHeader ? "headerTrack" : "border"}
         />
       </View>
       <Text variant="caption" {...textProps}>

@@ -21,8 +21,7 @@ export function EmotionsField({ mood, emotions, onChange }) {
     ...sortEmotionGroups(mood ?? NEUTRAL_MOOD),
     { name: "Other words", words: emotions.filter((word) => !LISTED_WORDS.includes(word)) },
   ].filter(
-    ({ words }, index) =>
-      index < SUGGESTED_GROUP_COUNT || words.some((word) => isExpanded || emotions.includes(word)),
+    ({ words }, index) => index < SUGGESTED_GROUP_COUNT || words.some((word) => isExpanded || emotions.includes(word)),
   );
 
   function toggleWord(word) {

@@ -37,7 +37,13 @@ export function StageScreen({ navigation }) {
               key={stage}
               leading={<Avatar avatar={STAGE_AVATARS[stage]} size={40} />}
               title={STAGE_TEXTS[stage].name}
-              trailing={stage === profile.stage && <View><Badge label="You’re here" /></View>}
+              trailing={
+                stage === profile.stage && (
+                  <View>
+                    <Badge label="You’re here" />
+                  </View>
+                )
+              }
             />
           ))}
         </ListGroup>

@@ -31,9 +31,8 @@ export function useReadinessQuiz({ draftKey, firstStepIndex }) {
       onNext: goToNextStep,
       onBack: goToPreviousStep,
     },
-    async saveStage() {
-      await store.saveRow("profiles", { id: store.getProfile().id, stage, stage_assessed_at: clock.getTimestamp() });
-      await clearDraft();
-    },
+    saveStage: () =>
+      store.saveRow("profiles", { id: store.getProfile().id, stage, stage_assessed_at: clock.getTimestamp() }),
+    clearProgress: clearDraft,
   };
 }

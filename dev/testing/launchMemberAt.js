@@ -1,0 +1,25 @@
+import { createFakeServer } from "../fakeServer";
+import { launchSignedInDevice } from "./testDevice";
+
+/**
+ * Like `launchSignedInDevice`, with the device's and the server's clocks stopped at `localTime` ("2026-01-11T18:00").
+ * The result's `setTime(localTime)` moves both, and `launchSecondDevice()` signs the same account in again.
+ */
+export async function launchMemberAt(localTime, { questTemplates, profile, ...options } = {}) {
+  let time = Date.parse(localTime);
+  const getTime = () => time;
+  const sharedOptions = { server: createFakeServer({ questTemplates, getTime }), getDeviceTime: getTime };
+
+  async function launchWithContent(deviceOptions) {
+    const device = await launchSignedInDevice({ ...sharedOptions, ...deviceOptions });
+    await device.services.content.refresh();
+    return device;
+  }
+
+  const assessedProfile = { stage_assessed_at: new Date(time).toISOString(), ...profile };
+  return {
+    ...(await launchWithContent({ profile: assessedProfile, ...options })),
+    setTime: (newLocalTime) => void (time = Date.parse(newLocalTime)),
+    launchSecondDevice: () => launchWithContent(),
+  };
+}
