@@ -5,7 +5,7 @@ import { foldText, parseQuery } from "./librarySearch";
 export const JOURNAL_DRAFT_PREFIX = "journal/";
 export const THOUGHT_CHECK_DRAFT_KEY = `${JOURNAL_DRAFT_PREFIX}thought-check`;
 
-/** A new entry has its id from the first keystroke, so several can be unfinished at once. */
+/** A new page takes a random `entryId` for its draft, so several can be unfinished at once. */
 export const getEntryDraftKey = (entryId) => JOURNAL_DRAFT_PREFIX + entryId;
 
 /** Returns a copy of `items`, ordered by the timestamp that `getTimestamp` returns. */

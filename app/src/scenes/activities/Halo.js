@@ -29,7 +29,11 @@ function Layer({ level, minScale, minOpacity = 1, style, children }) {
     if (isMotionReduced) return { opacity: minOpacity + (1 - minOpacity) * fraction };
     return { transform: [{ scale: minScale + (1 - minScale) * fraction }] };
   });
-  return <Animated.View style={[{ position: "absolute" }, style, levelStyle]}>{children}</Animated.View>;
+  return (
+    <Animated.View testID="halo-layer" style={[{ position: "absolute" }, style, levelStyle]}>
+      {children}
+    </Animated.View>
+  );
 }
 
 /**

@@ -14,10 +14,9 @@ import { getEntryDraftKey } from "../../entities/journal";
 import { getFieldErrors } from "../../entities/rowSchemas";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useDraft } from "../../hooks/useDraft";
-import { useRow } from "../../hooks/useRows";
+import { useAreTablesLoaded, useRow } from "../../hooks/useRows";
 import { MissingEntryScreen } from "./MissingEntryScreen";
 import { PromptPanel } from "./PromptPanel";
-import { saveEntry } from "./saveEntry";
 
 const BODY_LIMIT = LIMITS.JournalBody.maxLength;
 /** The counter appears only near the limit, so that the page does not look like a form. */
@@ -29,9 +28,10 @@ export function EntryEditorScreen({ navigation, route }) {
   const { entryId, prompt = null } = route.params ?? {};
   const { store, platform, clock } = useServices();
   const { height } = useWindowDimensions();
-  const [id] = useState(() => entryId ?? platform.random.createUuid());
-  const storedEntry = useRow("journal_entries", id);
-  const draft = useDraft(getEntryDraftKey(id), null);
+  const [draftId] = useState(() => entryId ?? platform.random.createUuid());
+  const storedEntry = useRow("journal_entries", entryId);
+  const isLoaded = useAreTablesLoaded("journal_entries");
+  const draft = useDraft(getEntryDraftKey(draftId), null);
   // An emptied or discarded draft returns to this page, which keeps the draft's prompt.
   const [emptyPage] = useState(() => {
     if (draft.hasDraft) return { prompt: draft.value.prompt, body: "" };
@@ -47,17 +47,26 @@ export function EntryEditorScreen({ navigation, route }) {
     else draft.setValue({ prompt: entry.prompt, body, updated_at: clock.getTimestamp() });
   }
 
+  function closeEditor() {
+    // The screen below may be that of the deleted entry.
+    if (entryId && !storedEntry) navigation.popTo("Journal");
+    else navigation.goBack();
+  }
+
   const save = useAsyncAction(async () => {
-    setIsSubmitted(true);
-    if (getBodyError()) return showToast(getBodyError(), "error");
-    if (draft.hasDraft) await saveEntry(store, { ...entry, id });
+    const bodyError = getBodyError();
+    setIsSubmitted(Boolean(bodyError));
+    if (bodyError) return showToast(bodyError, "error");
+    // A deleted id can never be written again, so an edit of an entry that another device deleted gets a new id.
+    const fields = { id: storedEntry?.id, prompt: entry.prompt, body: entry.body };
+    if (draft.hasDraft) await store.saveRow("journal_entries", fields);
     platform.haptics.playSuccess();
     showToast("Saved to your journal");
-    if (navigation.isFocused()) navigation.goBack();
+    if (navigation.isFocused()) closeEditor();
     return draft.clearDraft();
   });
 
-  if (!entry) return <MissingEntryScreen />;
+  if (!entry || (entryId && !isLoaded)) return <MissingEntryScreen />;
 
   const footer = (
     <>

@@ -26,7 +26,6 @@ import {
 } from "../../entities/thoughtCheck";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useDraft } from "../../hooks/useDraft";
-import { saveEntry } from "./saveEntry";
 import { ThinkingTrapList } from "./ThinkingTrapList";
 
 function BeliefField({ label, value, onChange }) {
@@ -46,8 +45,7 @@ function BeliefField({ label, value, onChange }) {
 
 export function ThoughtCheckScreen({ navigation }) {
   const { store, platform, clock } = useServices();
-  const [initialAnswers] = useState(() => ({ ...EMPTY_THOUGHT_CHECK, id: platform.random.createUuid() }));
-  const draft = useDraft(THOUGHT_CHECK_DRAFT_KEY, initialAnswers);
+  const draft = useDraft(THOUGHT_CHECK_DRAFT_KEY, EMPTY_THOUGHT_CHECK);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [hasChangedStep, setHasChangedStep] = useState(false);
   const answers = draft.value;
@@ -69,7 +67,7 @@ export function ThoughtCheckScreen({ navigation }) {
 
   const save = useAsyncAction(async () => {
     const body = formatThoughtCheck(answers);
-    const entry = await saveEntry(store, { id: answers.id, prompt: THOUGHT_CHECK_TITLE, body });
+    const entry = await store.saveRow("journal_entries", { prompt: THOUGHT_CHECK_TITLE, body });
     platform.haptics.playSuccess();
     showToast("Saved to your journal");
     if (navigation.isFocused()) navigation.replace("JournalEntry", { entryId: entry.id });

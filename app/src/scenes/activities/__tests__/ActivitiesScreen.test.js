@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { pressButton, pressControl } from "../../../../../dev/testing/interactions";
+import { pressButton } from "../../../../../dev/testing/interactions";
+import { openActivity } from "../../../../../dev/testing/openActivity";
 import { renderApp } from "../../../../../dev/testing/renderApp";
 import { launchDevice, launchSignedInDevice } from "../../../../../dev/testing/testDevice";
 
@@ -13,10 +14,8 @@ it.each([
 ])("opens %s from the tab while offline", async (title, expectedText) => {
   const device = await launchSignedInDevice();
   device.platform.network.setOnline(false);
-  await renderApp(device);
-  await pressControl("tab", "Activities");
 
-  await pressButton(new RegExp(`^${title},`));
+  await openActivity(device, title);
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
