@@ -4,7 +4,7 @@ import { countDaysBetween } from "./days";
 export const PROMPT_THEMES = {
   imagine: {
     label: "Imagine",
-    avatar: { shape: "ghost", colour: "lilac", eyes: "wide", mouth: "open" },
+    avatar: { shape: "ghost", colour: "lilac", eyes: "dots", mouth: "open" },
     prompts: [
       "A door appears in your room, and only you can see it. Where does it lead?",
       "You run a museum of tiny good moments. Write the labels for three exhibits.",

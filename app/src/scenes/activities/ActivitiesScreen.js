@@ -12,7 +12,7 @@ export function ActivitiesScreen({ navigation }) {
   const drafts = useDrafts(JOURNAL_DRAFT_PREFIX);
   const hasThoughtCheckDraft = drafts.some(({ key }) => key === THOUGHT_CHECK_DRAFT_KEY);
   return (
-    <TabScreen title="Activities" subtitle="Small resets, with or without signal">
+    <TabScreen title="Activities" subtitle="Small resets, even offline">
       <View className="gap-2.5">
         <FeaturedActivityCard
           title="Breathe"
@@ -31,7 +31,7 @@ export function ActivitiesScreen({ navigation }) {
           <ActivityTile
             title="Grounding"
             description="Use your five senses"
-            avatar={{ shape: "fuzzy", colour: "apricot", eyes: "wide", mouth: "smile" }}
+            avatar={{ shape: "fuzzy", colour: "apricot", eyes: "dots", mouth: "smile" }}
             onPress={() => navigation.navigate("Grounding")}
           />
           <ActivityTile
@@ -45,7 +45,7 @@ export function ActivitiesScreen({ navigation }) {
           <ActivityTile
             title={THOUGHT_CHECK_TITLE}
             description={hasThoughtCheckDraft ? "Pick up where you were" : "Is it the whole story?"}
-            avatar={{ shape: "cloud", colour: "lilac", eyes: "wide", mouth: "flat" }}
+            avatar={{ shape: "cloud", colour: "lilac", eyes: "dots", mouth: "open" }}
             onPress={() => navigation.navigate("ThoughtCheck")}
           />
         </View>

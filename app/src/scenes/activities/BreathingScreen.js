@@ -68,7 +68,7 @@ export function BreathingScreen() {
   const mouth = timer.isRunning && timer.step.cue === "exhale" ? "open" : "smile";
   return (
     <ExerciseScreen>
-      <View className="gap-1">
+      <View className="grow-[0.15] justify-end gap-1">
         <Heading variant="display" tone="onHeader" maxFontSizeMultiplier={1.4} className="text-center">
           {title}
         </Heading>

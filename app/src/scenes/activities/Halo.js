@@ -50,7 +50,7 @@ export function Halo({ avatar, level }) {
           key={sizeFraction}
           level={level}
           minScale={minScale}
-          minOpacity={0.3}
+          minOpacity={0.4}
           style={{
             width: size * sizeFraction,
             height: size * sizeFraction,

@@ -58,7 +58,7 @@ export function MindfulnessSession({ settings, onRepeat }) {
     <ExerciseScreen>
       <View className="min-h-32 justify-center px-2">
         <Text variant="title" tone="onHeader" maxFontSizeMultiplier={1.5} className="text-center">
-          {timer.isRunning ? timer.step.text : "Paused. Carry on when you’re ready."}
+          {timer.isRunning ? timer.step.text : "Paused. Take your time."}
         </Text>
       </View>
       <Halo avatar={MINDFULNESS_FOCUSES[settings.focus].avatar} level={level} />

@@ -10,7 +10,7 @@ export const GROUNDING_SENSES = [
     icon: Eye,
     title: "5 things you can see",
     hint: "Look for small ones: a shadow, a mark on the wall, a colour you like.",
-    avatar: { shape: "ghost", colour: "sun", eyes: "wide", mouth: "smile" },
+    avatar: { shape: "ghost", colour: "sky", eyes: "dots", mouth: "smile" },
   },
   {
     count: 4,
@@ -24,7 +24,7 @@ export const GROUNDING_SENSES = [
     icon: Ear,
     title: "3 things you can hear",
     hint: "Try one far away, one close by and one that you’re making.",
-    avatar: { shape: "horned", colour: "sky", eyes: "calm", mouth: "flat" },
+    avatar: { shape: "horned", colour: "lilac", eyes: "calm", mouth: "flat" },
   },
   {
     count: 2,
