@@ -6,7 +6,7 @@ import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
 import { HelpSheet } from "./HelpSheet";
 
-export function HelpPill() {
+export function HelpPill({ hasIcon = true }) {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -15,7 +15,7 @@ export function HelpPill() {
         onPress={() => setIsOpen(true)}
         className="flex-row items-center gap-1.5 rounded-full bg-help px-3"
       >
-        <Icon icon={LifeBuoy} tone="onHelp" size={18} />
+        {hasIcon && <Icon icon={LifeBuoy} tone="onHelp" size={18} />}
         <Text variant="captionStrong" tone="onHelp" maxFontSizeMultiplier={1.2}>
           Need help now
         </Text>

@@ -1,11 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { HelpPill } from "../support/HelpPill";
 import { IconButton } from "./Button";
 import { Heading } from "./Text";
+
+/** Below this screen width, in units of the text size, a title such as "Mindfulness" would break within the word. */
+const COMPACT_WIDTH = 360;
 
 /**
  * The header row of every screen that is not a tab: Back, the title and "Need help now".
@@ -17,6 +20,8 @@ import { Heading } from "./Text";
 export function ScreenHeader({ title, onBack, backIcon = ArrowLeft, backLabel = "Back", isTransparent = false }) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const { width, fontScale } = useWindowDimensions();
+  const isCompact = width / fontScale < COMPACT_WIDTH;
   const hasBackButton = onBack === undefined ? navigation.canGoBack() : onBack !== null;
   return (
     <View
@@ -33,12 +38,17 @@ export function ScreenHeader({ title, onBack, backIcon = ArrowLeft, backLabel = 
       )}
       <View className="flex-1">
         {title ? (
-          <Heading tone="onHeader" numberOfLines={2} maxFontSizeMultiplier={1.2} style={{ lineHeight: 22 }}>
+          <Heading
+            tone="onHeader"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.2}
+            style={[{ lineHeight: 22 }, isCompact && { fontSize: 17 }]}
+          >
             {title}
           </Heading>
         ) : null}
       </View>
-      <HelpPill />
+      <HelpPill hasIcon={!isCompact} />
     </View>
   );
 }

@@ -3,8 +3,8 @@ import { View } from "react-native";
 import { Avatar } from "../../components/avatar/Avatar";
 import { getStrategyTile } from "../../components/strategies/strategyIcons";
 import { Button } from "../../components/ui/Button";
-import { ProgressBar } from "../../components/ui/ProgressBar";
 import { Screen } from "../../components/ui/Screen";
+import { StepProgress } from "../../components/ui/StepProgress";
 import { Text } from "../../components/ui/Text";
 import { getTint, typeStyles } from "../../styles/tokens";
 import { StepTimer } from "./StepTimer";
@@ -13,19 +13,13 @@ export function StrategyStep({ strategy, stepIndex, onNext, onBack }) {
   const { colour } = getStrategyTile(strategy);
   const { text, duration_s: durationSeconds } = strategy.steps[stepIndex];
   const stepCount = strategy.steps.length;
-  const positionText = `Step ${stepIndex + 1} of ${stepCount}`;
   return (
     <Screen
       title="Try this"
       onBack={onBack}
       footer={<Button label={stepIndex + 1 === stepCount ? "Finish" : "Next"} onPress={onNext} />}
     >
-      <View className="gap-2">
-        <Text variant="captionStrong" tone="muted">
-          {strategy.title} · {positionText}
-        </Text>
-        <ProgressBar label={positionText} fraction={(stepIndex + 1) / stepCount} />
-      </View>
+      <StepProgress title={strategy.title} stepIndex={stepIndex} stepCount={stepCount} />
       <View
         className="grow items-center justify-center gap-6 rounded-card p-6"
         style={{ backgroundColor: getTint(colour) }}
