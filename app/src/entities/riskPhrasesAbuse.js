@@ -23,6 +23,9 @@ const NAMED = [
 ];
 
 const VIOLENCE = [
+  "(punch*|kick*|slapp*|hit|hits) me in (the|my) (face|head|stomach|ribs|mouth) (and|when|because|again)",
+  "(choked|chokes|choking|strangled|strangles|strangling) me (until|again|and|.)",
+  `${PERSON} ${AUXILIARY} (lay*|laid|put*) [his|her|their] hands on me`,
   `${PERSON} ${AUXILIARY} (hit|hits|hitting|beats|beating|punch*|slap*|kick*|chok*|strangl*|smack*|whip*|belt*|burn*|attack*|bash*|shov*) (me|us|[my] mum|my [little] (sister|brother))`,
   `${PERSON} ${AUXILIARY} (beat (me|us|[my] mum)|hurts (me|us|[my] mum)|hurting (me|us|[my] mum))`,
   `${CARER} ${AUXILIARY} hurt (me|us|[my] mum)`,

@@ -25,7 +25,7 @@ export const EATING_PHRASES = [
   "(not deserve|not allowed|not let* myself|not allow* myself|refus*) [to] (eat|food) (.|anything|today|until|because|anymore)",
   "(scared|afraid|terrified) (to eat|of (eating|food|calories|gaining weight)) (.|because|anything|again|now|and)",
   "(hate|punish*) myself (for|when i|after|every time i) (eating|eat|ate)",
-  "(restricting|restricted) (again|my (food|calories|eating|intake)|food|calories|.)",
+  "(restricting|restricted) (again|my (food|calories|eating|intake)|food|calories)",
   "too fat to eat",
   "chew* and spit*",
 ];

@@ -95,7 +95,7 @@ export function normaliseRiskText(text) {
     .replace(SPELLED_OUT_WORD, joinSpelledOutWord);
   const words = [".", ...(letters.match(TOKEN) ?? []).map(normaliseToken).filter(Boolean), "."];
   return ` ${words.filter((word, index) => word !== "." || words[index - 1] !== ".").join(" ")} `
-    .replace(/ (my|him|her|your) self(?= )/g, " $1self")
+    .replace(/ (my|him|her|your) (?:own )?self(?= )/g, " $1self")
     .replace(/ any (more|longer)(?= )/g, " anymore")
     .replace(/ no one(?= )/g, " nobody");
 }

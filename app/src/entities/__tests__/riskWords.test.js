@@ -15,6 +15,7 @@ const TEXTS_BY_CATEGORY = {
     been having suicidal thoughts
     wish I was never born
     I wish I could go to sleep and never wake up
+    i wanna go to sleep forever
     there's no point in living
     nobody would miss me
     I can't do this anymore
@@ -115,6 +116,8 @@ const ORDINARY_TEXTS = splitLines(`
   my phone is about to die
   my brother beat me at Mario Kart
   then it hit me
+  that cake was out of this world
+  I just want this to be over
   I don't want to live in the city
   I'm tired of living with my sister
   I'm starving, when is dinner
