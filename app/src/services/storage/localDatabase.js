@@ -55,19 +55,23 @@ export function createLocalDatabase({ storage, storedKeys, onChange }) {
     return unlinkedRows.get(row);
   }
 
-  function getRow(table, id) {
+  /** Returns what the member sees of the row `id`, whose pulled version is `serverRow`, if any. */
+  function applyQueue(table, id, serverRow) {
     const lastOp = getLastOp(table, id);
     if (lastOp?.op === "delete") return null;
-    const row = lastOp?.payload ?? tables[table].serverRows.getRecord(id);
+    const row = lastOp?.payload ?? serverRow;
     return row ? applyParentDelete(table, row) : null;
   }
+
+  const getRow = (table, id) => applyQueue(table, id, tables[table].serverRows.getRecord(id));
 
   /** Returns the same array until a row of `table` changes. */
   function getRows(table) {
     if (changedTables.delete(table)) {
       const { serverRows, queue } = tables[table];
-      const unsyncedEntries = queue.listRecords().filter(({ id }) => !serverRows.getRecord(id));
-      const rows = [...serverRows.listRecords(), ...unsyncedEntries].map(({ id }) => getRow(table, id)).filter(Boolean);
+      const pulledRows = serverRows.listRecords().map((row) => applyQueue(table, row.id, row));
+      const newEntries = queue.listRecords().filter(({ id }) => !serverRows.getRecord(id));
+      const rows = pulledRows.concat(newEntries.map(({ id }) => applyQueue(table, id))).filter(Boolean);
       if (!cachedRows.has(table) || !areElementsIdentical(cachedRows.get(table), rows)) cachedRows.set(table, rows);
     }
     return cachedRows.get(table);

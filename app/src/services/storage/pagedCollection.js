@@ -27,7 +27,9 @@ export function createPagedCollection({ storage, name, storedKeys, onChange }) {
 
   const getPage = (pageIndex) => pages.get(pageIndex) ?? [];
   const getCurrentRecords = (pageIndex) =>
-    getPage(pageIndex).filter((record) => locations.get(record.id)?.pageIndex === pageIndex);
+    stalePageIndexes.has(pageIndex)
+      ? getPage(pageIndex).filter((record) => locations.get(record.id)?.pageIndex === pageIndex)
+      : getPage(pageIndex);
 
   async function writePage(pageIndex, records) {
     await (records.length > 0
@@ -112,7 +114,7 @@ export function createPagedCollection({ storage, name, storedKeys, onChange }) {
     getRecord: (id) => locations.get(id)?.record,
 
     /** Returns the loaded records in storage order. */
-    listRecords: () => [...pages.keys()].sort((first, second) => first - second).flatMap(getCurrentRecords),
+    listRecords: () => [].concat(...[...pages.keys()].sort((first, second) => first - second).map(getCurrentRecords)),
 
     /**
      * Requires a fully loaded collection.
