@@ -35,8 +35,9 @@ function ContentNoteView({ item, onAccept, onDecline }) {
   );
   return (
     <Screen title={ITEM_TYPES[item.type].label} footer={footer}>
-      <ItemHeader item={item} />
+      {/* The note comes first, so that it is in view beside "Open it" on the smallest screen. */}
       <Notice kind="accent" icon={Info} title="Before you start" message={item.content_note} />
+      <ItemHeader item={item} cover={null} />
       <Text tone="muted">It’s okay to skip this, or to stop at any point.</Text>
     </Screen>
   );

@@ -64,7 +64,7 @@ export function PlaybackControls({ playback, expectedDurationSeconds, children }
           {formatTimer(durationSeconds)}
         </Text>
       </View>
-      <View className="flex-row items-center gap-4">
+      <View className="flex-row items-center gap-2">
         <View className="flex-1" />
         <SkipButton
           label={`Back ${SKIP_SECONDS} seconds`}

@@ -5,11 +5,11 @@ import { View } from "react-native";
 
 import { IconButton } from "../../components/ui/Button";
 import { Text } from "../../components/ui/Text";
-import { useIsScreenVisible } from "../../components/ui/useIsScreenVisible";
 import { useServices } from "../../context/ServicesContext";
 import { usePreference } from "../../hooks/usePreference";
 import { CoverPanel } from "./Cover";
 import { PlaybackControls } from "./PlaybackControls";
+import { useIsScreenVisible } from "./useIsScreenVisible";
 
 /** A native player can wait for a dead connection indefinitely. */
 const BUFFERING_TIMEOUT_MS = 30_000;

@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 
+import { useIsSheetOpen } from "../../components/ui/SheetHost";
 import { useAppLock } from "../../hooks/useAppLock";
-import { useIsSheetOpen } from "./SheetHost";
 
 /** Returns false while another screen, a sheet or the app lock covers the calling screen. */
 export function useIsScreenVisible() {
