@@ -41,7 +41,7 @@ export function createSearchIndex(items) {
     item,
     title: foldText(item.title),
     summary: foldText(item.summary),
-    keywords: foldText(item.type, ...item.tags) + getItemTopics(item).map(getKeywords).join(""),
+    keywords: foldText(item.type, item.content_note, ...item.tags) + getItemTopics(item).map(getKeywords).join(""),
   }));
 }
 

@@ -5,7 +5,7 @@ import { TOPICS } from "../libraryTopics";
 
 const index = createSearchIndex([
   createContentItem("cafe", { title: "A Café shift", summary: "Working the night before an exam." }),
-  createContentItem("exam", { title: "Exam week", topic: ["school"] }),
+  createContentItem("exam", { title: "Exam week", topic: ["school"], content_note: "Mentions panic." }),
   createContentItem("switch-off", { title: "When you can’t switch off", topic: ["sleep"], type: "podcast" }),
   createContentItem("newer", { title: "Self-talk", topic: ["topic_of_a_newer_server"] }),
 ]);
@@ -20,6 +20,7 @@ test.each([
   ["ranks a title above a summary", "exam", ["exam", "cafe"]],
   ["finds the singular of a plural", "exams", ["exam", "cafe"]],
   ["finds a topic by an everyday word", "insomnia", ["switch-off"]],
+  ["finds what a content note names", "panic", ["exam"]],
   ["finds a type by name", "podcasts", ["switch-off"]],
   ["finds the subject of a question", "why can't I sleep?", ["switch-off"]],
   ["requires every term", "exam shift", ["cafe"]],
