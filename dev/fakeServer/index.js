@@ -1,4 +1,5 @@
 import { HttpError, createAccounts } from "./accounts";
+import { createFakeChat } from "./chat";
 
 export { HttpError };
 
@@ -23,12 +24,14 @@ function getListItem(item) {
  * The API in memory, for Jest: pass `server.fetch` to `createServices`. It has the auth, sync and content routes, and the
  * contract suite holds it to the Go server's behaviour. Controls:
  * - `content.items` and `content.questTemplates`: what the content routes serve. `requests`: every request received.
+ * - `chat`: the chat socket and its controls, described in chat.js.
  * - `setRoute("PUT /account/password", handler)` adds or replaces a route. The handler receives `{body, params, token}`,
  *   returns the response body (nothing for 204) or a Response, and can throw an HttpError.
  * - `addAccount({email, password, ...profileFields})`, `getCode(email)`, `revokeSessions(email)`, `listRows(email, table)`.
  */
 export function createFakeServer({ contentItems = [], questTemplates = [], getTime = () => Date.now() } = {}) {
   const accounts = createAccounts({ getTime });
+  const chat = createFakeChat({ accounts, getTime });
   const content = { items: contentItems, questTemplates };
   const requests = [];
   const createList = (items) => ({ version: items.map(({ id, version }) => version ?? id).join(), items });
@@ -50,6 +53,7 @@ export function createFakeServer({ contentItems = [], questTemplates = [], getTi
       if (!item) throw new HttpError(404, "not_found");
       return item;
     },
+    "GET /service": chat.getService,
     "GET /quest-templates": () => createList(content.questTemplates),
   };
 
@@ -81,6 +85,7 @@ export function createFakeServer({ contentItems = [], questTemplates = [], getTi
 
   return {
     fetch,
+    chat,
     content,
     requests,
     addAccount: accounts.addAccount,

@@ -26,13 +26,18 @@ function createStoredRow(table, userId, fields) {
 
 /**
  * Starts the app's real services on a fake platform, signed out unless the platform holds a session. They stop after
- * the test. Requests fail while `platform.network` is offline. `restart()` kills the app and resolves with the next launch.
+ * the test. Requests and sockets fail while `platform.network` is offline. `restart()` kills the app and resolves with the next launch.
  * The options `fetch` and `getDeviceTime` go to the services; `createServices` replaces the composition root.
  */
 export async function launchDevice({ server = createFakeServer(), platform = createFakePlatform(), ...options } = {}) {
   const sendRequest = options.fetch ?? server.fetch;
   const fetch = (request) =>
     platform.network.isOnline() ? sendRequest(request) : Promise.reject(new TypeError("Network request failed"));
+  platform.openSocket = (url, token) => {
+    const socket = server.chat.openSocket(url, token);
+    platform.network.subscribe((isOnline) => isOnline || socket.close(1006));
+    return socket;
+  };
   const services = (options.createServices ?? createServices)({ apiUrl: FAKE_API_URL, ...options, platform, fetch });
   runningServices.add(services);
   await services.start();

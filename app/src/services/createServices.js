@@ -1,4 +1,5 @@
 import { createAppLockService } from "./appLock/appLockService";
+import { createChatService } from "./chat/chatService";
 import { createContentService } from "./content/contentService";
 import { createCrashLog } from "./crashLog/crashLog";
 import { createDataServices } from "./createDataServices";
@@ -27,6 +28,10 @@ export function createServices({ platform, apiUrl, fetch, getDeviceTime }) {
 
   const serviceInfo = createServiceInfo({ api, auth, preferences });
 
+  const chat = createChatService({ api, auth, serviceInfo, clock, platform });
+  auth.addListener("signIn", () => chat.enable(store.getProfile().role));
+  auth.addListener("signOut", chat.disable);
+
   const supportCard = createSupportCardService({ store, drafts, storage: accountStorage });
   auth.addListener("signIn", supportCard.enable);
   auth.addListener("signOut", supportCard.disable);
@@ -44,9 +49,22 @@ export function createServices({ platform, apiUrl, fetch, getDeviceTime }) {
     crashLog.stop();
     appLock.stop();
     content.disable();
+    chat.disable();
     reminders.disable();
     dataServices.stop();
   }
 
-  return { platform, ...dataServices, content, reminders, serviceInfo, supportCard, appLock, crashLog, start, stop };
+  return {
+    platform,
+    ...dataServices,
+    content,
+    reminders,
+    serviceInfo,
+    chat,
+    supportCard,
+    appLock,
+    crashLog,
+    start,
+    stop,
+  };
 }

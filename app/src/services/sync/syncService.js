@@ -1,4 +1,5 @@
 import { createStore } from "zustand/vanilla";
+import { getBackoffMs } from "../backoff";
 import { readSyncProgress, runSyncExchange } from "./syncExchange";
 
 const POLL_INTERVAL_MS = 10_000;
@@ -6,11 +7,6 @@ const MIN_BACKOFF_MS = 1_000;
 const MAX_BACKOFF_MS = 30_000;
 const BASE_TIMEOUT_MS = 10_000;
 const MAX_TIMEOUT_MS = 160_000;
-
-/** The jitter spreads the retries of many devices after an outage. */
-function getBackoffMs(failureCount) {
-  return Math.min(MIN_BACKOFF_MS * 2 ** (failureCount - 1), MAX_BACKOFF_MS) * (1 - Math.random() / 4);
-}
 
 /**
  * Decides when to sync: after each save, on foreground, on reconnect, and every 10 s while the app is open.
@@ -55,7 +51,10 @@ export function createSyncService({ api, store, storage, clock, platform }) {
     if (signal.aborted) return false;
     currentRun = null;
     if (appState.isActive()) {
-      timer = setTimeout(syncNow, failureCount > 0 ? getBackoffMs(failureCount) : POLL_INTERVAL_MS);
+      timer = setTimeout(
+        syncNow,
+        failureCount > 0 ? getBackoffMs(failureCount, MIN_BACKOFF_MS, MAX_BACKOFF_MS) : POLL_INTERVAL_MS,
+      );
     }
     return !run.needsExchange;
   }
