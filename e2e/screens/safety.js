@@ -15,6 +15,19 @@ for (const [kind, title] of [
   });
 }
 
+test("support card while chat is closed", async ({ fretless, capture }) => {
+  const closeChat = async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), is_open: false, opening_intervals: [] } });
+  };
+  const account = await fretless.createMember();
+  const page = await fretless.openDevice(account, { prepare: (context) => context.route("**/service", closeChat) });
+  await typeWorry(page, "I want to die");
+  await pressButton(page, "Back");
+  await expect(getButton(page, /^Chat is closed/)).toBeVisible();
+  await capture(page, "card-chat-closed");
+});
+
 test("help sheet and an empty safety plan", async ({ fretless, capture }) => {
   const { page } = await fretless.openMember();
   await pressButton(page, "Need help now");
@@ -61,6 +74,10 @@ test("lock screen", async ({ fretless, capture }) => {
   await page.reload();
   await expect(page.getByText("Enter your PIN")).toBeVisible();
   await capture(page, "locked");
+  await pressButton(page, "Need help now");
+  await expect(getButton(page, "Breathe")).toBeVisible();
+  await capture(page, "locked-help");
+  await pressButton(page, "Close");
   for (let attemptCount = 0; attemptCount < 5; attemptCount += 1) await enterPin(page, "1111");
   await expect(page.getByText(/^Too many wrong tries/)).toBeVisible();
   await capture(page, "locked-delay");
