@@ -4,7 +4,6 @@ import { View } from "react-native";
 
 import { useServices } from "../../context/ServicesContext";
 import { findMoodEntry, getMoodDraftKey } from "../../entities/moods";
-import { useDraft } from "../../hooks/useDraft";
 import { useRows } from "../../hooks/useRows";
 import { useToday } from "../../hooks/useToday";
 import { CARD_CLASS_NAME } from "../../components/ui/Card";
@@ -40,16 +39,16 @@ function DetailsLink({ entry }) {
 
 /** One tap saves today's mood, and keeps the entry's words, note and worry. */
 export function TodayMoodCard() {
-  const { store, platform } = useServices();
+  const { store, drafts, platform } = useServices();
   const today = useToday();
   const entry = findMoodEntry(useRows("mood_entries"), today);
-  const draft = useDraft(getMoodDraftKey(today), {});
+  const draftKey = getMoodDraftKey(today);
 
   async function saveMood(mood) {
     await store.saveRow("mood_entries", { logged_for: today, mood });
     platform.haptics.playSuccess();
     // An unsaved check-in would otherwise reopen with the earlier face.
-    if (draft.hasDraft) draft.setValue((fields) => ({ ...fields, mood }));
+    if (drafts.getValue(draftKey)) drafts.setValue(draftKey, { ...drafts.getValue(draftKey), mood });
   }
 
   return (
