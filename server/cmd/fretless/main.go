@@ -34,6 +34,7 @@ func newRootCommand(environment service.Environment) *cobra.Command {
 		CompletionOptions: cobra.CompletionOptions{DisableDefaultCmd: true},
 	}
 	root.AddCommand(
+		newChatsCommand(environment),
 		newContentCommand(environment),
 		newCounsellorCommand(environment),
 		newKeysCommand(environment),

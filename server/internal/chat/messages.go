@@ -9,6 +9,7 @@ import (
 
 	"fretless/internal/api"
 	"fretless/internal/identity"
+	"fretless/internal/keyring"
 	"fretless/internal/postgres"
 )
 
@@ -70,7 +71,7 @@ func (s *Service) appendMessage(sender identity.Principal, event clientEvent) (a
 	switch outcome {
 	case "stored":
 	case "duplicate":
-		message.Body, err = s.decryptBody(event.sessionID, storedBody)
+		message.Body, err = decryptText(s.keys, event.sessionID, storedBody)
 	case "signed_out":
 		err = errSignedOut
 	case "not_participant":
@@ -97,7 +98,7 @@ func (s *Service) listMessages(
 		err := row.Scan(&message.Sequence, (*string)(&message.SenderRole), &message.ClientID, &body, &message.SentAt)
 		if err == nil {
 			message.SentAt = message.SentAt.UTC()
-			message.Body, err = s.decryptBody(sessionID, body)
+			message.Body, err = decryptText(s.keys, sessionID, body)
 		}
 		return message, err
 	}
@@ -134,7 +135,8 @@ func (s *Service) notifyTyping(sender identity.Principal, sessionID uuid.UUID) e
 	return err
 }
 
-func (s *Service) decryptBody(sessionID uuid.UUID, ciphertext []byte) (string, error) {
-	body, err := s.keys.Decrypt(ciphertext, sessionID[:])
+// decryptText returns a message body or a close note.
+func decryptText(keys *keyring.Keyring, sessionID uuid.UUID, ciphertext []byte) (string, error) {
+	body, err := keys.Decrypt(ciphertext, sessionID[:])
 	return string(body), err
 }
