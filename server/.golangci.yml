@@ -1,4 +1,6 @@
 version: "2"
+run:
+  build-tags: [databasecrash]
 linters:
   default: standard
   enable: [bodyclose, copyloopvar, errorlint, modernize, nilerr, revive, unconvert, unparam, usestdlibvars, usetesting]

@@ -12,8 +12,7 @@ import (
 func TestReadinessFollowsTheDatabaseWhileHealthDoesNot(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
-	// Signing up waits for a mail job, and so for start-up, during which losing the database stops the instance.
-	client := server.SignUpMember(t)
+	client := server.NewClient()
 	require.Equal(t, 200, client.Send(t, "GET", "/readyz", nil).Status)
 
 	server.DB.Close()

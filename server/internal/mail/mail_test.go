@@ -14,7 +14,7 @@ var message = mail.Message{To: "sam@example.com", Subject: "Hello", Body: "Café
 
 func TestSendDeliversTheMessage(t *testing.T) {
 	server := mailtest.NewServer(t)
-	sender := newSender(t, server)
+	sender := newSender(t, server.URL())
 
 	require.NoError(t, sender.Send(t.Context(), message))
 
@@ -26,11 +26,22 @@ func TestSendDeliversTheMessage(t *testing.T) {
 func TestSendErrorOmitsTheRecipient(t *testing.T) {
 	server := mailtest.NewServer(t)
 	server.IsRefusing.Store(true)
-	sender := newSender(t, server)
+	sender := newSender(t, server.URL())
 
 	err := sender.Send(t.Context(), message)
 
 	require.EqualError(t, err, "send mail: sending SMTP RCPT TO command (SMTP status 450)")
+}
+
+func TestSendRequiresTLSUnlessTheHostIsLoopback(t *testing.T) {
+	server := mailtest.NewServer(t)
+	// The unspecified address is not loopback, yet Go dials it on this machine, so it reaches the test's own server.
+	sender := newSender(t, strings.Replace(server.URL(), "127.0.0.1", "0.0.0.0", 1))
+
+	err := sender.Send(t.Context(), message)
+
+	require.ErrorContains(t, err, "STARTTLS")
+	require.Zero(t, server.CountUnread("sam@example.com"))
 }
 
 func TestParseURLRefusesAnInvalidURLWithoutRepeatingIt(t *testing.T) {
@@ -41,9 +52,9 @@ func TestParseURLRefusesAnInvalidURLWithoutRepeatingIt(t *testing.T) {
 	}
 }
 
-func newSender(t *testing.T, server *mailtest.Server) *mail.Sender {
+func newSender(t *testing.T, smtpURL string) *mail.Sender {
 	t.Helper()
-	address, err := mail.ParseURL(server.URL())
+	address, err := mail.ParseURL(smtpURL)
 	require.NoError(t, err)
 	sender, err := mail.NewSender(address, "Fretless <hello@example.com>")
 	require.NoError(t, err)
