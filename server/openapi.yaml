@@ -20,7 +20,7 @@ tags:
   - name: rows
     description: One REST resource for each synced table. Members only; a counsellor gets 403.
   - name: raw
-    description: Routes that are not JSON request and response, which the server mounts by hand.
+    description: Routes that the server mounts by hand, because they stream or have their own authentication.
 
 paths:
   # Health
@@ -366,7 +366,7 @@ paths:
   /sync:
     post:
       operationId: sync
-      tags: [sync]
+      tags: [sync, raw]
       summary: Applies queued ops in order and returns the rows changed since the cursor.
       description: >-
         An invalid op is `rejected` in `results` and never fails the request. More than 200 ops is 400 `too_many_ops`.

@@ -31,8 +31,10 @@ var exportKeyByTable = map[string]string{
 	"accounts": "account", "sign_in_sessions": "devices", "chat_sessions": "chats", "chat_messages": "chats",
 }
 
-// bookkeepingTables hold nothing that a member wrote: sync versions, a presence lease and short-lived codes.
-var bookkeepingTables = []string{"sync_counters", "row_versions", "op_results", "chat_presence", "one_time_codes"}
+// bookkeepingTables hold nothing that a member wrote: sync versions, XP subtotals, a presence lease and short-lived codes.
+var bookkeepingTables = []string{
+	"sync_counters", "row_versions", "op_results", "xp_subtotals", "chat_presence", "one_time_codes",
+}
 
 // signUpMemberWithEverything returns a member with a row in every member table, a closed chat and an open one.
 func (d *deployment) signUpMemberWithEverything() (member *testserver.Client, counsellorSocket *socket) {

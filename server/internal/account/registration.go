@@ -12,6 +12,7 @@ import (
 	"fretless/internal/apperror"
 	"fretless/internal/postgres"
 	"fretless/internal/postgres/queries"
+	"fretless/internal/text"
 )
 
 // registrationLifetime is how long after its last code an unverified sign-up is kept.
@@ -23,6 +24,7 @@ func (s *Service) Register(ctx context.Context, request api.RegisterRequest) err
 	if err != nil {
 		return err
 	}
+	request.AgeBand = api.AgeBand(text.Trim(string(request.AgeBand)))
 	if !request.AgeBand.Valid() {
 		return apperror.NewValidation("age_band", "must be 12-14, 15-17 or 18-25")
 	}

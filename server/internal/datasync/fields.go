@@ -5,6 +5,7 @@ import (
 	"fmt"
 	"maps"
 	"slices"
+	"strings"
 	"sync"
 	"time"
 
@@ -106,10 +107,14 @@ func (f field) parse(value any) (any, *apperror.Error) {
 	return value, nil
 }
 
-// cleanValue trims the strings in value and drops properties that schema lacks. It modifies arrays and objects in place.
+// cleanValue trims the strings in value, lower-cases enum values and drops properties that schema lacks. It modifies
+// arrays and objects in place.
 func cleanValue(schema *openapi3.Schema, value any) (cleaned any, isStorable bool) {
 	switch value := value.(type) {
 	case string:
+		if len(schema.Enum) > 0 {
+			value = strings.ToLower(value)
+		}
 		return text.Trim(value), text.IsStorable(value)
 	case []any:
 		for index := 0; schema.Items != nil && index < len(value); index++ {

@@ -1,7 +1,6 @@
 package datasync
 
 import (
-	"encoding/json"
 	"fmt"
 	"time"
 
@@ -61,11 +60,6 @@ func (s *Service) parseSyncOp(userID uuid.UUID, op api.SyncOp, now time.Time) op
 }
 
 var errPayloadNotObject = apperror.NewValidation("payload", "must be a JSON object")
-
-func decodeObject(encoded []byte) (object map[string]any, isObject bool) {
-	err := json.Unmarshal(encoded, &object)
-	return object, err == nil && object != nil
-}
 
 // parsePayload fills in as much of op as is valid, so that even a rejected op is answered with its current row.
 func (s *Service) parsePayload(

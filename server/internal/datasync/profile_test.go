@@ -1,6 +1,7 @@
 package datasync_test
 
 import (
+	"fmt"
 	"testing"
 	"time"
 
@@ -58,6 +59,23 @@ func TestLevelRisesAt100XP(t *testing.T) {
 	phone.apply(buildWrite("quests", otherID, at1000, object{"status": "done", "xp": 40, "slot_index": 1}))
 
 	require.Subset(t, phone.getProfile(), object{"xp": 100.0, "level": 2.0})
+}
+
+func TestXPCountsEachRowOnceWhateverItsID(t *testing.T) {
+	_, phone := startMember(t)
+	ids := []string{
+		"00000000-0000-4000-8000-000000000000", "00ffffff-ffff-ffff-ffff-ffffffffffff",
+		"01000000-0000-0000-0000-000000000000", "ffffffff-ffff-ffff-ffff-ffffffffffff",
+	}
+	for index, id := range ids {
+		phone.apply(buildWrite("goal_checks", id, at0900, object{"day": fmt.Sprintf("2027-01-0%d", index+1)}))
+	}
+	require.Equal(t, 40.0, phone.getProfile()["xp"])
+
+	// Replaces the last check, whose id has another prefix.
+	phone.apply(buildWrite("goal_checks", "80000000-0000-4000-8000-000000000000", at1000, object{"day": "2027-01-04"}))
+
+	require.Equal(t, 40.0, phone.getProfile()["xp"])
 }
 
 func TestArchivingAGoalKeepsItsXPAndDeletingItDoesNot(t *testing.T) {

@@ -2,11 +2,11 @@ package datasync
 
 import (
 	"encoding/hex"
-	"encoding/json"
 	"fmt"
 	"slices"
 	"time"
 
+	"github.com/go-json-experiment/json"
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
@@ -19,7 +19,7 @@ func (t *table) hasFreeText() bool {
 
 // encodeRecord converts row to the JSON object that the upsert statement reads, with its free text encrypted.
 func (m *memberTx) encodeRecord(key rowKey, row api.Row) (record map[string]any, freeTextBytes int32, err error) {
-	record = map[string]any{"id": key.id}
+	record = map[string]any{"id": row["id"]}
 	freeText := map[string]any{}
 	for _, field := range key.table.fields {
 		if field.isEncrypted {
@@ -31,7 +31,7 @@ func (m *memberTx) encodeRecord(key rowKey, row api.Row) (record map[string]any,
 	if len(freeText) == 0 {
 		return record, 0, nil
 	}
-	plaintext, err := json.Marshal(freeText)
+	plaintext, err := json.Marshal(freeText, jsonOptions)
 	if err != nil {
 		return nil, 0, fmt.Errorf("encode free text of %s: %w", key.table.name, err)
 	}
@@ -73,7 +73,7 @@ func (m *memberTx) scanRow(table *table, result pgx.CollectableRow) (rowKey, api
 	if err != nil {
 		return key, nil, fmt.Errorf("decrypt %s: %w", table.name, err)
 	}
-	return key, row, json.Unmarshal(plaintext, &row)
+	return key, row, json.Unmarshal(plaintext, &row, jsonOptions)
 }
 
 // formatColumn converts a value from pgx to its form in the contract.

@@ -11,10 +11,7 @@ import (
 	"fretless/internal/apperror"
 )
 
-const (
-	maxMoodAgeDays = 7
-	xpPerGoalCheck = 10
-)
+const maxMoodAgeDays = 7
 
 // table describes one synced table. Its fields, their limits and which of them are encrypted come from schemaName
 // in openapi.yaml, and its SQL is built from those fields.

@@ -26,6 +26,26 @@ func (s *Service) ListRows(
 	return page, err
 }
 
+// VisitRows calls visit for each row of a table. Each page has its own transaction, so a slow visit holds neither a
+// database connection nor more than a page of rows.
+func (s *Service) VisitRows(ctx context.Context, userID uuid.UUID, tableName api.TableName, visit func(api.Row) error) error {
+	for firstID := uuid.Nil; ; {
+		page, err := s.ListRows(ctx, userID, tableName, firstID, MaxPageSize)
+		if err != nil {
+			return err
+		}
+		for _, row := range page.Items {
+			if err := visit(row); err != nil {
+				return err
+			}
+		}
+		if page.NextCursor == nil {
+			return nil
+		}
+		firstID = uuid.MustParse(*page.NextCursor)
+	}
+}
+
 // GetRow returns one row, or a not_found error.
 func (s *Service) GetRow(ctx context.Context, userID uuid.UUID, tableName api.TableName, id uuid.UUID) (row api.Row, err error) {
 	err = s.withSnapshot(ctx, userID, func(m *memberTx) error {

@@ -2,7 +2,8 @@
 //
 //	operation.go  validates a payload against the contract
 //	conflicts.go  decides, in memory, which write wins
-//	write.go      stores the winners, cascades deletes and recomputes XP
+//	write.go      stores the winners and cascades deletes
+//	xp.go         recomputes XP
 //	read.go       reads rows back
 //
 // registry.go lists the tables.
@@ -44,8 +45,8 @@ type memberTx struct {
 	state  queries.GetSyncStateRow
 	// insertedRows holds the rows that this transaction inserted, so that they need not be read back.
 	insertedRows map[rowKey]api.Row
-	// isXPStale is set once a row that counts toward XP has changed.
-	isXPStale bool
+	// staleXPPrefixes holds the first id byte of each changed row that counts toward XP.
+	staleXPPrefixes map[int16]struct{}
 }
 
 // NewService returns a Service for every table in the registry.
@@ -100,7 +101,10 @@ func (s *Service) runMemberTx(ctx context.Context, tx postgres.Tx, userID uuid.U
 	if err != nil {
 		return fmt.Errorf("get sync state: %w", err)
 	}
-	return work(&memberTx{Service: s, tx: tx, userID: userID, state: state, insertedRows: map[rowKey]api.Row{}})
+	return work(&memberTx{
+		Service: s, tx: tx, userID: userID, state: state,
+		insertedRows: map[rowKey]api.Row{}, staleXPPrefixes: map[int16]struct{}{},
+	})
 }
 
 func (s *Service) readClock() time.Time {

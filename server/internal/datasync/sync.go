@@ -7,24 +7,19 @@ import (
 	"github.com/google/uuid"
 
 	"fretless/internal/api"
-	"fretless/internal/apperror"
 	"fretless/internal/postgres/queries"
 )
 
 const (
-	maxOpsPerSync = 200
 	// MaxPageSize is the most rows in a sync response or a REST list.
 	MaxPageSize = 500
 	// maxPageTextBytes ends a page of long journal entries early, so that it can arrive over a weak connection.
 	maxPageTextBytes = 1 << 20
 )
 
-// Sync applies the request's ops in order, in one transaction, and returns the next page of changes.
+// Sync applies the ops of a request from DecodeSyncRequest in order, in one transaction, and returns the next page of
+// changes.
 func (s *Service) Sync(ctx context.Context, userID uuid.UUID, request api.SyncRequest) (api.SyncResponse, error) {
-	if len(request.Ops) > maxOpsPerSync {
-		message := fmt.Sprintf("ops holds %d items; the limit is %d", len(request.Ops), maxOpsPerSync)
-		return api.SyncResponse{}, &apperror.Error{Code: api.ErrorCodeTooManyOps, Field: "ops", Message: message}
-	}
 	since, err := parseCursor(request.SyncCursor)
 	if err != nil {
 		return api.SyncResponse{}, err

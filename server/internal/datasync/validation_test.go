@@ -1,6 +1,7 @@
 package datasync_test
 
 import (
+	"encoding/json"
 	"io"
 	"net/http"
 	"slices"
@@ -155,6 +156,30 @@ func TestMoreThan200OpsAreRefusedAndNoneIsApplied(t *testing.T) {
 	testserver.RequireError(t, response, 400, "too_many_ops")
 	phone.sync()
 	require.Empty(t, phone.rows["worries"])
+}
+
+func TestTooManyOpsAreRefusedBeforeTheRestIsDecoded(t *testing.T) {
+	_, phone := startMember(t)
+
+	response := phone.Send(t, "POST", "/sync", []byte(`{"ops":[`+strings.Repeat("{},", 201)+"malformed"))
+
+	testserver.RequireError(t, response, 400, "too_many_ops")
+}
+
+func TestEnumValuesMayHaveSpacesAndCapitals(t *testing.T) {
+	_, phone := startMember(t)
+
+	phone.apply(buildWrite("worries", worryID, at1000, object{"tags": []string{" Anxiety "}, "status": "RESOLVED"}))
+
+	require.Subset(t, phone.rows["worries"][worryID], object{"tags": []any{"anxiety"}, "status": "resolved"})
+}
+
+func TestHalfOfASurrogatePairBecomesAReplacementCharacter(t *testing.T) {
+	_, phone := startMember(t)
+
+	phone.apply(buildWrite("journal_entries", rowID, at1000, object{"body": json.RawMessage(`"Hi \ud83d"`)}))
+
+	require.Equal(t, "Hi \uFFFD", phone.rows["journal_entries"][rowID]["body"])
 }
 
 func TestBodyOver2MBIsRefused(t *testing.T) {

@@ -4,6 +4,7 @@ import (
 	"context"
 	"fmt"
 
+	"github.com/go-json-experiment/json"
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
@@ -18,16 +19,17 @@ func (m *memberTx) writeChangeSet(ctx context.Context, changes *changeSet) error
 	}
 	m.state.RowCount = changes.rowCount
 	versions := queries.UpsertRowVersionsParams{UserID: m.userID}
-	records := map[*table][]map[string]any{}
+	records := map[*table][]any{}
 	deletedIDs := map[*table][]uuid.UUID{}
 	for _, changed := range changes.changed {
 		table := changed.key.table
-		m.isXPStale = m.isXPStale || table.affectsXP
+		m.markXPStale(changed.key)
 		if changed.isDeleted {
 			deletedIDs[table] = append(deletedIDs[table], changed.key.id)
 			m.appendVersion(&versions, changed, 0)
 			continue
 		}
+		changed.row["id"], changed.row["updated_at"] = changed.key.id.String(), changed.updatedAt.Format(timestampLayout)
 		record, freeTextBytes, err := m.encodeRecord(changed.key, changed.row)
 		if err != nil {
 			return err
@@ -35,7 +37,6 @@ func (m *memberTx) writeChangeSet(ctx context.Context, changes *changeSet) error
 		records[table] = append(records[table], record)
 		m.appendVersion(&versions, changed, freeTextBytes)
 		if !changed.isStored {
-			changed.row["id"], changed.row["updated_at"] = changed.key.id.String(), changed.updatedAt.Format(timestampLayout)
 			m.insertedRows[changed.key] = changed.row
 		}
 	}
@@ -49,10 +50,8 @@ func (m *memberTx) writeChangeSet(ctx context.Context, changes *changeSet) error
 	if err := m.cascadeDeletes(ctx, deletedIDs); err != nil {
 		return err
 	}
-	if m.isXPStale {
-		if err := m.recomputeXP(ctx); err != nil {
-			return err
-		}
+	if err := m.recomputeXP(ctx); err != nil {
+		return err
 	}
 	return m.tx.UpdateSyncCounter(ctx, queries.UpdateSyncCounterParams{
 		UserID: m.userID, Counter: m.state.Counter, RowCount: m.state.RowCount,
@@ -77,14 +76,18 @@ func (m *memberTx) appendVersion(params *queries.UpsertRowVersionsParams, change
 }
 
 // writeRecords sends at most two statements for each table, in one round trip.
-func (m *memberTx) writeRecords(ctx context.Context, records map[*table][]map[string]any, deletedIDs map[*table][]uuid.UUID) error {
+func (m *memberTx) writeRecords(ctx context.Context, records map[*table][]any, deletedIDs map[*table][]uuid.UUID) error {
 	var batch pgx.Batch
 	// Deletes come first, because a replaced row holds its natural key until it is gone.
 	for table, ids := range deletedIDs {
 		batch.Queue(table.statements.deleteByID, m.userID, ids)
 	}
 	for table, tableRecords := range records {
-		batch.Queue(table.statements.upsert, m.userID, tableRecords)
+		encodedRecords, err := json.Marshal(tableRecords, jsonOptions)
+		if err != nil {
+			return fmt.Errorf("encode records of %s: %w", table.name, err)
+		}
+		batch.Queue(table.statements.upsert, m.userID, encodedRecords)
 	}
 	if err := m.tx.SendBatch(ctx, &batch).Close(); err != nil {
 		return fmt.Errorf("write rows: %w", err)
@@ -109,21 +112,13 @@ func (m *memberTx) cascadeDeletes(ctx context.Context, deletedIDs map[*table][]u
 		}
 		for _, id := range childIDs {
 			delete(m.insertedRows, rowKey{child, id})
-			m.isXPStale = m.isXPStale || child.affectsXP
+			m.markXPStale(rowKey{child, id})
 		}
 		if err := m.advanceVersions(ctx, child.name, childIDs, !child.parent.isNullable); err != nil {
 			return err
 		}
 	}
 	return nil
-}
-
-func (m *memberTx) recomputeXP(ctx context.Context) error {
-	changedIDs, err := m.tx.RecomputeXP(ctx, queries.RecomputeXPParams{UserID: m.userID, XPPerGoalCheck: xpPerGoalCheck})
-	if err != nil {
-		return fmt.Errorf("recompute XP: %w", err)
-	}
-	return m.advanceVersions(ctx, api.TableNameProfiles, changedIDs, false)
 }
 
 // advanceVersions publishes a change that the server made. It leaves updated_at alone, so that the change never beats

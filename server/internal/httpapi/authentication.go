@@ -14,8 +14,8 @@ import (
 	"fretless/internal/identity"
 )
 
-// maxCredentialRequestsPerMinute applies to each IP address on each instance. It is generous because a whole school
-// can share one address; the limits for each e-mail address are what stop guessing.
+// maxCredentialRequestsPerMinute applies to each IP address and route on each instance. It is generous because a whole
+// school can share one address; the limits for each e-mail address are what stop guessing.
 const maxCredentialRequestsPerMinute = 600
 
 // publicRoutes lists the generated routes that openapi.yaml marks `security: []`. Any other needs a session.
@@ -56,7 +56,7 @@ func readBearerToken(r *http.Request) string {
 // limitCredentialRequests applies maxCredentialRequestsPerMinute to credentialRoutes.
 func (h *Handlers) limitCredentialRequests(next http.Handler) http.Handler {
 	getClientKey := func(r *http.Request) (string, error) {
-		return httprate.CanonicalizeIP(middleware.GetClientIP(r.Context())), nil
+		return httprate.CanonicalizeIP(middleware.GetClientIP(r.Context())) + r.URL.Path, nil
 	}
 	refusal := apperror.New(api.ErrorCodeRateLimited, "too many requests from this IP address")
 	limited := httprate.LimitBy(maxCredentialRequestsPerMinute, time.Minute, getClientKey,

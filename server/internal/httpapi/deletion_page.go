@@ -92,7 +92,7 @@ func (h *Handlers) renderDeletionPage(w http.ResponseWriter, r *http.Request, pa
 			page.Error = deletionMessageByField[coded.Field]
 		case api.ErrorCodeInternalError:
 			status = http.StatusInternalServerError
-			h.Logger.ErrorContext(r.Context(), "request failed", "route", deletionPagePath, "error", apperror.Redact(err))
+			h.logInternalError(r, err)
 		}
 	}
 	w.Header().Set("Content-Type", "text/html; charset=utf-8")

@@ -5,6 +5,8 @@ import (
 	"errors"
 	"net/http"
 
+	jsonv2 "github.com/go-json-experiment/json"
+
 	"fretless/internal/api"
 	"fretless/internal/apperror"
 )
@@ -37,9 +39,8 @@ var errBodyTooLarge = apperror.New(api.ErrorCodeBodyTooLarge, "the request body 
 // writeError answers with err's code. It logs an uncoded error and hides it from the client.
 func (h *Handlers) writeError(w http.ResponseWriter, r *http.Request, err error) {
 	coded := apperror.From(err)
-	isClientGone := r.Context().Err() != nil
-	if coded.Code == api.ErrorCodeInternalError && !isClientGone {
-		h.Logger.ErrorContext(r.Context(), "request failed", "route", getRoutePattern(r), "error", apperror.Redact(err))
+	if coded.Code == api.ErrorCodeInternalError {
+		h.logInternalError(r, err)
 	}
 	status, ok := statusByErrorCode[coded.Code]
 	if !ok {
@@ -47,6 +48,13 @@ func (h *Handlers) writeError(w http.ResponseWriter, r *http.Request, err error)
 		status = http.StatusUnprocessableEntity
 	}
 	writeJSON(w, status, api.ErrorResponse{Error: coded.ToAPI()})
+}
+
+// logInternalError omits a failure that follows from the client's disconnection.
+func (h *Handlers) logInternalError(r *http.Request, err error) {
+	if r.Context().Err() == nil {
+		h.Logger.ErrorContext(r.Context(), "request failed", "route", getRoutePattern(r), "error", apperror.Redact(err))
+	}
 }
 
 // writeRequestError answers a request that could not be decoded. A decoder's message can quote the input, so only
@@ -59,7 +67,13 @@ func convertRequestError(err error) *apperror.Error {
 	if _, ok := errors.AsType[*http.MaxBytesError](err); ok {
 		return errBodyTooLarge
 	}
+	if refusal, ok := errors.AsType[*apperror.Error](err); ok {
+		return refusal
+	}
 	coded := apperror.New(api.ErrorCodeInvalidRequest, "the request is malformed")
+	if typeError, ok := errors.AsType[*jsonv2.SemanticError](err); ok {
+		coded.Field = typeError.JSONPointer.LastToken()
+	}
 	if typeError, ok := errors.AsType[*json.UnmarshalTypeError](err); ok {
 		coded.Field = typeError.Field
 	}

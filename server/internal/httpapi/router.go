@@ -48,6 +48,7 @@ func NewRouter(h *Handlers) http.Handler {
 	authenticated := router.With(h.authenticate)
 	api.HandlerWithOptions(strictHandler, api.ChiServerOptions{BaseRouter: authenticated, ErrorHandlerFunc: h.writeRequestError})
 	h.mountRows(authenticated)
+	authenticated.Post("/sync", h.syncRows)
 	authenticated.Get("/export", h.exportAccount)
 	router.Post("/auth/logout", h.logout)
 	router.Get(deletionPagePath, h.showDeletionPage)

@@ -1,7 +1,6 @@
 package httpapi
 
 import (
-	"context"
 	"encoding/json"
 	"fmt"
 	"net/http"
@@ -16,16 +15,6 @@ import (
 	"fretless/internal/datasync"
 	"fretless/internal/identity"
 )
-
-// Sync handles POST /sync.
-func (h *Handlers) Sync(ctx context.Context, request api.SyncRequestObject) (api.SyncResponseObject, error) {
-	member, err := identity.RequireMember(ctx)
-	if err != nil {
-		return nil, err
-	}
-	response, err := h.Rows.Sync(ctx, member.UserID, *request.Body)
-	return api.Sync200JSONResponse(response), err
-}
 
 // rowRequest is a member's request to a table's REST route, with whichever of id and payload the route takes.
 type rowRequest struct {

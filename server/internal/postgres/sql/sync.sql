@@ -71,11 +71,25 @@ SELECT @user_id, @received_at, unnest(@op_ids::text[]), unnest(@statuses::text[]
 -- name: DeleteOpResultsBefore :exec
 DELETE FROM op_results WHERE received_at < @cutoff;
 
+-- name: RecomputeXPSubtotals :exec
+INSERT INTO xp_subtotals (user_id, id_prefix, xp)
+SELECT @user_id, id_prefix,
+    (SELECT coalesce(sum(quests.xp), 0) FROM quests
+        WHERE quests.user_id = @user_id AND quests.id BETWEEN first_id AND last_id AND status = 'done')
+    + (SELECT count(*) FROM goal_checks
+        WHERE goal_checks.user_id = @user_id AND goal_checks.id BETWEEN first_id AND last_id
+    ) * sqlc.arg(xp_per_goal_check)::integer
+FROM (
+    -- OFFSET 0 makes the bounds plain values, which a row-level policy allows in an index condition.
+    SELECT id_prefix,
+        rpad(lpad(to_hex(id_prefix::integer), 2, '0'), 32, '0')::uuid AS first_id,
+        rpad(lpad(to_hex(id_prefix::integer), 2, '0'), 32, 'f')::uuid AS last_id
+    FROM unnest(@id_prefixes::smallint[]) AS stale (id_prefix) OFFSET 0
+) AS id_ranges
+ON CONFLICT (user_id, id_prefix) DO UPDATE SET xp = excluded.xp;
+
 -- name: RecomputeXP :many
 -- Returns the profile's id if its XP changed.
-WITH earned AS (
-    SELECT (SELECT coalesce(sum(quests.xp), 0) FROM quests WHERE quests.user_id = @user_id AND status = 'done')
-        + (SELECT count(*) FROM goal_checks WHERE goal_checks.user_id = @user_id) * sqlc.arg(xp_per_goal_check)::integer AS xp
-)
+WITH earned AS (SELECT sum(xp_subtotals.xp) AS xp FROM xp_subtotals WHERE xp_subtotals.user_id = @user_id)
 UPDATE profiles SET xp = earned.xp FROM earned WHERE profiles.id = @user_id AND profiles.xp <> earned.xp
 RETURNING profiles.id;
