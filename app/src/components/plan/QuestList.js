@@ -26,7 +26,7 @@ export function QuestList({ quests, templates, isLoading, error, retry }) {
 
   return (
     <>
-      <View className={`${CARD_CLASS_NAME} py-1.5`}>
+      <View role="group" aria-label="Today’s quests" className={`${CARD_CLASS_NAME} py-1.5`}>
         {quests.map((quest) => (
           <QuestRow
             key={quest.id}
