@@ -6,37 +6,35 @@ export const MOOD_LABELS = { 1: "Awful", 2: "Low", 3: "Okay", 4: "Good", 5: "Gre
 
 export const MOOD_DRAFT_PREFIX = "mood/";
 
-/** `typicalMood` orders the groups for a check-in. Any word can go with any mood. */
+/** A check-in first shows the groups whose `suggestedMoods` has its mood. Any word can go with any mood. */
 export const EMOTION_GROUPS = [
   {
     name: "Down",
-    typicalMood: 1,
+    suggestedMoods: [1, 2],
     words: ["Sad", "Lonely", "Hurt", "Left out", "Ashamed", "Guilty", "Empty", "Disappointed"],
   },
   {
     name: "On edge",
-    typicalMood: 2,
+    suggestedMoods: [1, 2],
     words: ["Anxious", "Stressed", "Overwhelmed", "Nervous", "Scared", "Panicky", "Restless", "Embarrassed"],
   },
-  { name: "Wound up", typicalMood: 1.5, words: ["Angry", "Annoyed", "Frustrated", "Fed up", "Jealous", "Grumpy"] },
-  { name: "Flat", typicalMood: 2.75, words: ["Tired", "Bored", "Drained", "Numb", "Confused", "Distracted", "Meh"] },
+  {
+    name: "Wound up",
+    suggestedMoods: [1, 2],
+    words: ["Angry", "Annoyed", "Frustrated", "Fed up", "Jealous", "Grumpy"],
+  },
+  { name: "Flat", suggestedMoods: [3], words: ["Tired", "Bored", "Drained", "Numb", "Confused", "Distracted", "Meh"] },
   {
     name: "Settled",
-    typicalMood: 3.75,
+    suggestedMoods: [3, 4, 5],
     words: ["Okay", "Calm", "Relaxed", "Safe", "Content", "Relieved", "Grateful", "Loved"],
   },
   {
     name: "Bright",
-    typicalMood: 5,
+    suggestedMoods: [4, 5],
     words: ["Happy", "Hopeful", "Excited", "Proud", "Confident", "Motivated", "Curious", "Playful"],
   },
 ];
-
-/** Returns every group, those closest to `mood` first. */
-export function sortEmotionGroups(mood) {
-  const getDistance = ({ typicalMood }) => Math.abs(typicalMood - mood);
-  return [...EMOTION_GROUPS].sort((first, second) => getDistance(first) - getDistance(second));
-}
 
 /** Returns the distinct `emotions` in the letter case of `EMOTION_GROUPS`. The API accepts any text as an emotion. */
 export function normaliseEmotions(emotions) {

@@ -23,7 +23,7 @@ export const STAGE_TEXTS = {
     name: "Getting ready",
     description:
       "You want to try something. Your plan is about picking one small step and finding someone to back you.",
-    nextStep: "Next comes trying your step for real, and seeing what happens.",
+    nextStep: "When you’re ready, you can try your step for real and see what happens.",
   },
   action: {
     name: "Making moves",

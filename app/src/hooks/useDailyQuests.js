@@ -3,8 +3,8 @@ import { useEffect, useMemo, useState } from "react";
 import { useServices } from "../context/ServicesContext";
 import { generateQuests, selectQuests } from "../entities/quests";
 import { useQuestTemplates } from "./content";
+import { useIsAwaitingFirstPull } from "./useIsAwaitingFirstPull";
 import { useAreTablesLoaded, useProfile, useRows } from "./useRows";
-import { useSyncStatus } from "./useSyncStatus";
 import { useToday } from "./useToday";
 
 /** Returns today's quests, and generates the missing ones. `error` is set only while there is nothing to show. */
@@ -16,11 +16,11 @@ export function useDailyQuests() {
   const allQuests = useRows("quests");
   const areQuestsLoaded = useAreTablesLoaded("quests");
   const { items: templates, isLoading: areTemplatesLoading, error: templateError, refresh } = useQuestTemplates();
-  const { hasSynced, isOnline, errorCode } = useSyncStatus();
+  const isAwaitingFirstPull = useIsAwaitingFirstPull();
   const [saveError, setSaveError] = useState(null);
 
-  // A new device waits for its first pull, which brings the goals and yesterday's quests, unless that cannot complete.
-  const canGenerate = Boolean(profile) && areQuestsLoaded && (hasSynced || !isOnline || Boolean(errorCode));
+  // The draw depends on the goals and yesterday's quests, which the first pull brings.
+  const canGenerate = Boolean(profile) && areQuestsLoaded && !isAwaitingFirstPull;
   const missingQuests = useMemo(
     () => (canGenerate ? generateQuests({ profile, day: today, templates, goals, quests: allQuests }) : []),
     [canGenerate, profile, today, templates, goals, allQuests],

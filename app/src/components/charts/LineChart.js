@@ -9,9 +9,30 @@ import { createAreaPath, createCurvePath, splitAtGaps } from "./curve";
 const PADDING = { top: 14, right: 16, bottom: 34, left: 36 };
 const MAX_POINT_RADIUS = 5;
 const MIN_POINT_RADIUS = 2;
+const MAX_CURVE_POINT_COUNT = 60;
+
+function CurveMarks({ segment, baselineY, radius }) {
+  const { colours } = useTheme();
+  return (
+    <>
+      <Path d={createAreaPath(segment, baselineY)} fill={colours.chart} opacity={0.12} />
+      <Path d={createCurvePath(segment)} fill="none" stroke={colours.chart} strokeWidth={Math.min(3, radius * 0.8)} />
+      {segment.map(({ x, y, fill = colours.card }) => (
+        <Circle key={x} cx={x} cy={y} r={radius} fill={fill} stroke={colours.chart} strokeWidth={radius * 0.4} />
+      ))}
+    </>
+  );
+}
+
+function BarMarks({ segment, baselineY, radius }) {
+  const { colours } = useTheme();
+  const path = segment.map(({ x, y }) => `M${x} ${baselineY}V${y}`).join("");
+  return <Path d={path} stroke={colours.chart} strokeWidth={radius} strokeLinecap="round" />;
+}
 
 /**
- * A line through evenly spaced values. A null value is a gap in the line.
+ * A line through evenly spaced values. A null value is a gap in the line. Above 60 values, where a line would be
+ * unreadable, each value is a thin bar.
  *
  * @param {object} props
  * @param {string} props.label text equivalent of the whole chart
@@ -32,6 +53,7 @@ export function LineChart({ label, points, ticks, renderTick, height = 140 }) {
   const segments = splitAtGaps(
     points.map(({ value, fill }, index) => (value === null ? null : { x: getX(index), y: getY(value), fill })),
   );
+  const Marks = points.length > MAX_CURVE_POINT_COUNT ? BarMarks : CurveMarks;
   const axisTextProps = { fill: colours.muted, fontFamily: fonts.regular, fontSize: 12, textAnchor: "middle" };
 
   return (
@@ -62,26 +84,7 @@ export function LineChart({ label, points, ticks, renderTick, height = 140 }) {
             </Fragment>
           ))}
           {segments.map((segment) => (
-            <Fragment key={segment[0].x}>
-              <Path d={createAreaPath(segment, plotBottom + 6)} fill={colours.chart} opacity={0.12} />
-              <Path
-                d={createCurvePath(segment)}
-                fill="none"
-                stroke={colours.chart}
-                strokeWidth={Math.min(3, radius * 0.8)}
-              />
-              {segment.map(({ x, y, fill = colours.card }) => (
-                <Circle
-                  key={x}
-                  cx={x}
-                  cy={y}
-                  r={radius}
-                  fill={fill}
-                  stroke={colours.chart}
-                  strokeWidth={radius * 0.4}
-                />
-              ))}
-            </Fragment>
+            <Marks key={segment[0].x} segment={segment} baselineY={plotBottom + 6} radius={radius} />
           ))}
           {points.map(
             (point, index) =>

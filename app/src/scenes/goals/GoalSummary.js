@@ -4,7 +4,6 @@ import { AREA_TILES } from "../../components/plan/areaTiles";
 import { GoalWeek } from "../../components/plan/GoalWeek";
 import { ProgressRing } from "../../components/plan/ProgressRing";
 import { CARD_CLASS_NAME } from "../../components/ui/Card";
-import { IconTile } from "../../components/ui/Icon";
 import { Badge } from "../../components/ui/Notice";
 import { Heading, Text } from "../../components/ui/Text";
 import { formatDay } from "../../entities/days";
@@ -22,18 +21,15 @@ import { getTint } from "../../styles/tokens";
 export function GoalSummary({ goal, checkedDays }) {
   const tile = AREA_TILES[goal.area];
   const details = [
-    AREA_LABELS[goal.area],
     formatTarget(goal.target_per_week),
     goal.end_date && `until ${formatDay(goal.end_date, "D MMM YYYY")}`,
+    checkedDays.size > 0 && `${formatCount(checkedDays.size, "day")} ticked in all`,
   ];
-  const badges = [GOAL_STATUS_LABELS[goal.status], `${formatCount(checkedDays.size, "day")} ticked`];
   return (
     <View className="gap-2 rounded-card p-4" style={{ backgroundColor: getTint(tile.colour) }}>
-      <View className="flex-row items-center justify-between gap-3">
-        <IconTile {...tile} />
-        <View className="shrink">
-          <Badge kind="plain" label={badges.filter(Boolean).join(" · ")} />
-        </View>
+      <View className="flex-row flex-wrap gap-2">
+        <Badge kind="plain" icon={tile.icon} label={AREA_LABELS[goal.area]} />
+        {goal.status !== "active" && <Badge kind="plain" label={GOAL_STATUS_LABELS[goal.status]} />}
       </View>
       <View>
         <Heading variant="title">{goal.title}</Heading>

@@ -24,7 +24,7 @@ function DetailsLink({ entry }) {
     <Touchable
       label={`${status}. ${action}`}
       onPress={() => navigation.navigate("MoodCheckIn", { day: entry.logged_for })}
-      className="-mb-1.5 mt-1 flex-row items-center gap-1 border-t border-track"
+      className="-mb-1.5 mt-1 flex-row items-center gap-1 border-t border-track py-2"
     >
       <Text variant="caption" tone="muted" numberOfLines={2} className="min-w-12 flex-1">
         {status}

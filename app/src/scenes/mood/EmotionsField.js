@@ -7,22 +7,24 @@ import { Field } from "../../components/ui/Field";
 import { Text } from "../../components/ui/Text";
 import { showToast } from "../../components/ui/Toast";
 import { LIMITS } from "../../entities/generated/contract";
-import { EMOTION_GROUPS, sortEmotionGroups } from "../../entities/moods";
+import { EMOTION_GROUPS } from "../../entities/moods";
 
 const MAX_EMOTION_COUNT = LIMITS.Emotions.maxItems;
-const SUGGESTED_GROUP_COUNT = 2;
 const NEUTRAL_MOOD = 3;
 const LISTED_WORDS = EMOTION_GROUPS.flatMap(({ words }) => words);
 
-/** Shows the groups closest to `mood`, and any group with a chosen word, until the member asks for all of them. */
+/** Shows the groups suggested for `mood`, and any group with a chosen word, until the member asks for all of them. */
 export function EmotionsField({ mood, emotions, onChange }) {
   const [isExpanded, setIsExpanded] = useState(false);
-  const groups = [
-    ...sortEmotionGroups(mood ?? NEUTRAL_MOOD),
+  const isSuggested = ({ suggestedMoods }) => suggestedMoods.includes(mood ?? NEUTRAL_MOOD);
+  const otherGroups = [
+    ...EMOTION_GROUPS.filter((group) => !isSuggested(group)),
     { name: "Other words", words: emotions.filter((word) => !LISTED_WORDS.includes(word)) },
-  ].filter(
-    ({ words }, index) => index < SUGGESTED_GROUP_COUNT || words.some((word) => isExpanded || emotions.includes(word)),
-  );
+  ];
+  const groups = [
+    ...EMOTION_GROUPS.filter(isSuggested),
+    ...otherGroups.filter(({ words }) => words.some((word) => isExpanded || emotions.includes(word))),
+  ];
 
   function toggleWord(word) {
     if (emotions.includes(word)) onChange(emotions.filter((other) => other !== word));

@@ -16,6 +16,7 @@ import { TabScreen } from "../../components/ui/TabScreen";
 import { getFrequentEmotions, selectRecentEntries } from "../../entities/moodPatterns";
 import { findMoodEntry, formatEntryDay, MOOD_DRAFT_PREFIX, MOOD_LABELS } from "../../entities/moods";
 import { useDrafts } from "../../hooks/useDraft";
+import { useIsAwaitingFirstPull } from "../../hooks/useIsAwaitingFirstPull";
 import { useAreTablesLoaded, useRows } from "../../hooks/useRows";
 import { useToday } from "../../hooks/useToday";
 import { MoodCalendar } from "./MoodCalendar";
@@ -76,10 +77,11 @@ export function MoodScreen({ navigation }) {
   const today = useToday();
   const entries = useRows("mood_entries");
   const areEntriesLoaded = useAreTablesLoaded("mood_entries");
+  const isAwaitingFirstPull = useIsAwaitingFirstPull();
   const draftDays = useDrafts(MOOD_DRAFT_PREFIX).map(({ key }) => key.slice(MOOD_DRAFT_PREFIX.length));
   const openCheckIn = (day) => navigation.navigate("MoodCheckIn", { day });
 
-  if (!areEntriesLoaded) {
+  if (!areEntriesLoaded || isAwaitingFirstPull) {
     return (
       <TabScreen title="Your mood">
         <Skeleton heights={[44, 204, 164]} />
@@ -105,7 +107,7 @@ export function MoodScreen({ navigation }) {
         <EmptyState
           avatar={EMPTY_AVATAR}
           title="No check-ins yet"
-          message="It takes one tap a day. Your patterns will show up here."
+          message="One tap a day is enough. After a few days, your patterns start to show here."
           actionLabel="Check in now"
           onAction={() => openCheckIn(today)}
         />
