@@ -43,3 +43,16 @@ export async function createSignedInStorage(backend, account) {
   ];
   return { cookies: [], origins: [{ origin: backend.previewUrl, localStorage }] };
 }
+
+/**
+ * Signs the page of `context` in on its first load. Passed to `browser.newContext`, the state of a long history
+ * sometimes gave a signed-out app.
+ */
+export async function addSignedInStorage(context, backend, account) {
+  const { origins } = await createSignedInStorage(backend, account);
+  await context.addInitScript(({ origin, localStorage: entries }) => {
+    if (window.location.origin !== new URL(origin).origin || sessionStorage.getItem("isStorageSeeded")) return;
+    for (const { name, value } of entries) localStorage.setItem(name, value);
+    sessionStorage.setItem("isStorageSeeded", "true");
+  }, origins[0]);
+}

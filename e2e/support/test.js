@@ -5,7 +5,7 @@ import { checkAccessibility } from "./accessibility";
 import { createCounsellor, createMember } from "./accounts";
 import { launchApp, recordProblems } from "./devices";
 import { saveScreenshots } from "./screenshots";
-import { createSignedInStorage } from "./signedInStorage";
+import { addSignedInStorage } from "./signedInStorage";
 
 export { expect };
 export { requestApi } from "../../dev/seed/api";
@@ -27,9 +27,9 @@ export const test = baseTest.extend({
      * `prepare(context)` runs before the app loads; other options go to `browser.newContext`.
      */
     async function openDevice(account, { prepare, ...contextOptions } = {}) {
-      const storageState = account ? await createSignedInStorage(backend, account) : undefined;
-      const context = await browser.newContext({ storageState, ...contextOptions });
+      const context = await browser.newContext(contextOptions);
       contexts.push(context);
+      if (account) await addSignedInStorage(context, backend, account);
       recordProblems(context, backend, problems);
       await prepare?.(context);
       return launchApp(context, backend);
