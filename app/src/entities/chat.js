@@ -62,3 +62,20 @@ export function getPhoneLineReason({ queued, opened_at }, serverTime) {
 export function formatWaitEstimate(seconds) {
   return seconds < 60 ? "about a minute" : `about ${Math.ceil(seconds / 60)} min`;
 }
+
+/** Returns the session that a member's screens show, or undefined. */
+export function selectMemberSession({ sessions }) {
+  const visibleSessions = Object.values(sessions).filter(({ isHidden }) => !isHidden);
+  return visibleSessions.find(isSessionOpen) ?? visibleSessions.at(-1);
+}
+
+/** Returns, for example, "4 min", in whole minutes since `opened_at`. */
+export function formatWaitedTime({ opened_at }, serverTime) {
+  const minuteCount = Math.floor((serverTime - Date.parse(opened_at)) / 60_000);
+  return minuteCount < 1 ? "under 1 min" : `${minuteCount} min`;
+}
+
+/** A deleted account leaves no nickname. */
+export function getMemberName({ member_nickname }) {
+  return member_nickname ?? "Deleted account";
+}

@@ -1,0 +1,39 @@
+import Siren from "lucide-react-native/icons/siren";
+import { View } from "react-native";
+
+import { useContactActions } from "../../components/support/useContactActions";
+import { Button } from "../../components/ui/Button";
+import { ContentColumn } from "../../components/ui/ScreenBody";
+import { Text } from "../../components/ui/Text";
+import { useHelplines } from "../../hooks/useHelplines";
+import { HelpSheetButton } from "./PhoneLines";
+
+/** Emergency options above the transcript. It gives up height before the composer does when the keyboard opens. */
+export function RiskBanner() {
+  const [emergencyNumber] = useHelplines().emergencyNumbers;
+  const { startCall } = useContactActions();
+  return (
+    <View className="shrink overflow-hidden bg-help">
+      <ContentColumn className="gap-2 py-2.5">
+        <Text variant="captionStrong" tone="onHelp" maxFontSizeMultiplier={1.3}>
+          {emergencyNumber
+            ? "In danger now? You can get urgent help and keep chatting."
+            : "In danger now? Call your local emergency number. You can keep chatting."}
+        </Text>
+        <View className="flex-row gap-2">
+          {emergencyNumber && (
+            <Button
+              isCompact
+              variant="secondary"
+              icon={Siren}
+              label={`Call ${emergencyNumber}`}
+              onPress={() => startCall(emergencyNumber)}
+              className="flex-1"
+            />
+          )}
+          <HelpSheetButton label="Helplines" className="flex-1" />
+        </View>
+      </ContentColumn>
+    </View>
+  );
+}
