@@ -17,6 +17,12 @@ const ERROR_MESSAGES = {
   date_too_old: "You can only fill in the last 7 days.",
   goal_ended: "That’s after this goal’s end date. Edit the goal to keep going.",
   row_deleted: "This was deleted, maybe on another device.",
+  already_taken: "That chat is no longer in the queue. Another counsellor may have accepted it.",
+  at_capacity: "You have three chats open. Close one or hand it back first.",
+  not_assigned: "That chat has gone back to the queue.",
+  session_closed: "That chat has already ended.",
+  note_required: "Risk is flagged, so write what happened and what you did.",
+  messages_unsent: "A message hasn’t been sent yet. Wait for it to go, then try again.",
   row_limit_reached: "Your account is full. Delete a few old things to make room.",
 };
 

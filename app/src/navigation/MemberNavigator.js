@@ -3,6 +3,9 @@ import { SupportCard } from "../components/support/SupportCard";
 import { MindfulnessScreen } from "../scenes/activities/MindfulnessScreen";
 import { AppLockPinScreen } from "../scenes/appLock/AppLockPinScreen";
 import { AppLockScreen } from "../scenes/appLock/AppLockScreen";
+import { BeforeChatScreen } from "../scenes/chat/BeforeChatScreen";
+import { ConversationScreen } from "../scenes/chat/ConversationScreen";
+import { MemberChatAlerts } from "../scenes/chat/MemberChatAlerts";
 import { CrashLogScreen } from "../scenes/crashLog/CrashLogScreen";
 import { EntryEditorScreen } from "../scenes/journal/EntryEditorScreen";
 import { EntryScreen } from "../scenes/journal/EntryScreen";
@@ -52,6 +55,8 @@ const SCREENS = {
   JournalPrompts: PromptsScreen,
   JournalEntry: EntryScreen,
   JournalEditor: EntryEditorScreen,
+  BeforeChat: BeforeChatScreen,
+  Conversation: ConversationScreen,
   SafetyPlan: SafetyPlanScreen,
   SafetyPlanEditor: SafetyPlanEditorScreen,
   AppLock: AppLockScreen,
@@ -67,6 +72,7 @@ export function MemberNavigator() {
       <CelebrationHost>
         <AppStack screens={SCREENS} />
       </CelebrationHost>
+      <MemberChatAlerts />
       <SupportCard />
     </>
   );

@@ -14,6 +14,7 @@ import { SignInScreen } from "../scenes/auth/SignInScreen";
 import { WelcomeScreen } from "../scenes/auth/WelcomeScreen";
 import { OnboardingScreen } from "../scenes/onboarding/OnboardingScreen";
 import { AppStack } from "./AppStack";
+import { CounsellorNavigator } from "./CounsellorNavigator";
 import { LockGate } from "./LockGate";
 import { MemberNavigator } from "./MemberNavigator";
 
@@ -29,10 +30,12 @@ const NAVIGATORS = {
   signedOut: <AppStack screens={SIGNED_OUT_SCREENS} />,
   onboarding: <AppStack screens={{ Onboarding: OnboardingScreen }} />,
   member: <MemberNavigator />,
+  counsellor: <CounsellorNavigator />,
 };
 
 function getNavigatorName(status, profile) {
   if (status !== "signedIn" || !profile) return "signedOut";
+  if (profile.role === "counsellor") return "counsellor";
   return profile.stage ? "member" : "onboarding";
 }
 

@@ -1,5 +1,6 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleCheck from "lucide-react-native/icons/circle-check";
+import Info from "lucide-react-native/icons/info";
 import { AccessibilityInfo, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
@@ -24,7 +25,11 @@ function createRenderer(kind, icon) {
   };
 }
 
-const renderers = { success: createRenderer("success", CircleCheck), error: createRenderer("error", CircleAlert) };
+const renderers = {
+  success: createRenderer("success", CircleCheck),
+  error: createRenderer("error", CircleAlert),
+  info: createRenderer("info", Info),
+};
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
@@ -40,7 +45,7 @@ export function setToastsMuted(isMuted) {
 }
 
 /**
- * @param {"success" | "error"} [kind]
+ * @param {"success" | "error" | "info"} [kind]
  * @param {{isPublic?: boolean}} [options] `isPublic` shows the toast while the app is locked too
  */
 export function showToast(message, kind = "success", { isPublic = false } = {}) {
@@ -48,7 +53,7 @@ export function showToast(message, kind = "success", { isPublic = false } = {}) 
   Toast.show({
     type: kind,
     text1: message,
-    visibilityTime: kind === "error" ? 6000 : 2500,
+    visibilityTime: kind === "success" ? 2500 : 6000,
     onPress: () => Toast.hide(),
   });
   AccessibilityInfo.announceForAccessibility(message);

@@ -5,11 +5,15 @@ const getLocalTime = (localTime) => new Date(localTime).getTime();
 function createService(...localRanges) {
   const toTimestamp = (localTime) => new Date(localTime).toISOString();
   return {
-    opening_intervals: localRanges.map(([start, end]) => ({ opens_at: toTimestamp(start), closes_at: toTimestamp(end) })),
+    opening_intervals: localRanges.map(([start, end]) => ({
+      opens_at: toTimestamp(start),
+      closes_at: toTimestamp(end),
+    })),
   };
 }
 
-const listRanges = (service, localTime) => listOpeningHours(service, getLocalTime(localTime)).map(({ ranges }) => ranges);
+const listRanges = (service, localTime) =>
+  listOpeningHours(service, getLocalTime(localTime)).map(({ ranges }) => ranges);
 
 it("shows an instant in the device's time zone", () => {
   const service = { opening_intervals: [{ opens_at: "2027-01-20T17:00:00Z", closes_at: "2027-01-20T22:00:00Z" }] };
