@@ -17,7 +17,12 @@ import (
 	"fretless/internal/serviceconfig"
 )
 
-const databaseTimeout = 10 * time.Second
+const (
+	databaseTimeout = 10 * time.Second
+	// minCommitInterval is too short for a person to notice. It makes messages share a commit, a notification and the
+	// recipients' read, whose wake-ups cost more than the messages themselves.
+	minCommitInterval = 20 * time.Millisecond
+)
 
 // Service is the chat feature of one instance.
 type Service struct {
@@ -46,8 +51,8 @@ func NewService(
 		clock:  clock,
 		logger: logger,
 		system: queries.New(db.Pool),
-		writes: postgres.NewPipeline(db),
-		reads:  postgres.NewPipeline(db),
+		writes: postgres.NewPipeline(db, minCommitInterval),
+		reads:  postgres.NewPipeline(db, 0),
 		hub:    newHub(),
 	}
 }

@@ -33,7 +33,12 @@ type Statement struct {
 // Pipeline runs a user's statement in one round trip, where WithUserTx needs three. Statements that arrive while a
 // round trip is in flight share the next one and its commit, so the cost of each falls as the load rises.
 type Pipeline struct {
-	db         *DB
+	db *DB
+	// minBatchInterval is the least time from one batch to the next, unless the first was full.
+	minBatchInterval time.Duration
+	// nextBatchAt belongs to the goroutine that is draining.
+	nextBatchAt time.Time
+
 	mutex      sync.Mutex
 	pending    []pendingStatement
 	isDraining bool
@@ -44,9 +49,10 @@ type pendingStatement struct {
 	result chan error
 }
 
-// NewPipeline returns a Pipeline that uses one of db's connections at a time.
-func NewPipeline(db *DB) *Pipeline {
-	return &Pipeline{db: db}
+// NewPipeline returns a Pipeline that uses one of db's connections at a time. A statement waits up to
+// minBatchInterval for others to join it, and not at all if the pipeline has been idle for that long.
+func NewPipeline(db *DB, minBatchInterval time.Duration) *Pipeline {
+	return &Pipeline{db: db, minBatchInterval: minBatchInterval}
 }
 
 // Run executes statement and returns after the commit. The statement must be idempotent: if its batch fails, it runs
@@ -77,12 +83,16 @@ func (p *Pipeline) drain() {
 
 // sendNextBatch reports whether statements remain, in which case the caller must arrange for the next batch.
 func (p *Pipeline) sendNextBatch() bool {
+	time.Sleep(time.Until(p.nextBatchAt))
 	p.mutex.Lock()
 	size := min(len(p.pending), maxPipelineBatchSize)
 	batch := p.pending[:size]
 	p.pending = p.pending[size:]
 	p.mutex.Unlock()
 
+	if size < maxPipelineBatchSize {
+		p.nextBatchAt = time.Now().Add(p.minBatchInterval)
+	}
 	slices.SortFunc(batch, func(a, b pendingStatement) int { return bytes.Compare(a.LockKey[:], b.LockKey[:]) })
 	err := p.send(batch, batchLockTimeout)
 	for _, pending := range batch {

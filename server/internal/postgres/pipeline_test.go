@@ -23,7 +23,7 @@ func queryPipeline(pipeline *postgres.Pipeline, userID uuid.UUID, sql string, ar
 
 func TestPipelineRunsEachConcurrentStatementAsItsOwnUser(t *testing.T) {
 	t.Parallel()
-	pipeline := postgres.NewPipeline(testdb.Open(t, testdb.CreateURL(t)))
+	pipeline := postgres.NewPipeline(testdb.Open(t, testdb.CreateURL(t)), 0)
 	var group sync.WaitGroup
 	for range 300 {
 		group.Go(func() {
@@ -38,7 +38,7 @@ func TestPipelineRunsEachConcurrentStatementAsItsOwnUser(t *testing.T) {
 
 func TestPipelineFailsOnlyTheStatementThatIsAtFault(t *testing.T) {
 	t.Parallel()
-	pipeline := postgres.NewPipeline(testdb.Open(t, testdb.CreateURL(t)))
+	pipeline := postgres.NewPipeline(testdb.Open(t, testdb.CreateURL(t)), 0)
 	var group sync.WaitGroup
 	for index := range 40 {
 		group.Go(func() {
@@ -57,7 +57,7 @@ func TestPipelineFailsOnlyTheStatementThatIsAtFault(t *testing.T) {
 func TestPipelineLeavesNoUserOnItsConnection(t *testing.T) {
 	t.Parallel()
 	db := testdb.Open(t, testdb.CreateURL(t))
-	usedBackend, err := queryPipeline(postgres.NewPipeline(db), uuid.New(), "SELECT pg_backend_pid()::text")
+	usedBackend, err := queryPipeline(postgres.NewPipeline(db, 0), uuid.New(), "SELECT pg_backend_pid()::text")
 	require.NoError(t, err)
 
 	var backend string
