@@ -846,6 +846,8 @@ components:
             allOf: [{ $ref: "#/components/schemas/Row" }],
             nullable: true,
             description: Null if the row is deleted or was never stored.,
+            x-go-type: any,
+            x-go-type-skip-optional-pointer: true,
           }
     SyncResponse:
       type: object

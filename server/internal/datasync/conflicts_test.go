@@ -17,7 +17,7 @@ func TestNewestWriteWinsWhateverTheArrivalOrder(t *testing.T) {
 
 	require.EqualValues(t, "superseded", response.Results[0].Status)
 	require.Len(t, response.Changes, 1)
-	require.Equal(t, "Newer", (*response.Changes[0].Row)["title"])
+	require.Equal(t, "Newer", response.Changes[0].Row.(object)["title"])
 }
 
 func TestLaterArrivalWinsATieBetweenEqualInstants(t *testing.T) {

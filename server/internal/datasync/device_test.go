@@ -47,7 +47,7 @@ func (d *device) sync(ops ...object) api.SyncResponse {
 		}
 		delete(d.rows[table], change.ID.String())
 		if change.Row != nil {
-			d.rows[table][change.ID.String()] = *change.Row
+			d.rows[table][change.ID.String()] = change.Row.(object)
 		}
 	}
 	d.cursor = &response.SyncCursor

@@ -59,7 +59,7 @@ func (s *Service) parseSyncOp(userID uuid.UUID, op api.SyncOp, now time.Time) op
 	return parsed
 }
 
-var errPayloadNotObject = apperror.NewValidation("payload", "must be a JSON object")
+var errPayloadNotObject = apperror.NewValidation("payload", "must be a JSON object with no repeated name")
 
 // parsePayload fills in as much of op as is valid, so that even a rejected op is answered with its current row.
 func (s *Service) parsePayload(

@@ -31,7 +31,7 @@ func (m *memberTx) encodeRecord(key rowKey, row api.Row) (record map[string]any,
 	if len(freeText) == 0 {
 		return record, 0, nil
 	}
-	plaintext, err := json.Marshal(freeText, jsonOptions)
+	plaintext, err := json.Marshal(freeText)
 	if err != nil {
 		return nil, 0, fmt.Errorf("encode free text of %s: %w", key.table.name, err)
 	}
@@ -73,7 +73,7 @@ func (m *memberTx) scanRow(table *table, result pgx.CollectableRow) (rowKey, api
 	if err != nil {
 		return key, nil, fmt.Errorf("decrypt %s: %w", table.name, err)
 	}
-	return key, row, json.Unmarshal(plaintext, &row, jsonOptions)
+	return key, row, json.Unmarshal(plaintext, &row)
 }
 
 // formatColumn converts a value from pgx to its form in the contract.

@@ -76,7 +76,7 @@ func (m *memberTx) pullChanges(ctx context.Context, since cursor, operations []o
 	for _, key := range keys {
 		change := api.Change{Table: key.table.name, ID: key.id}
 		if row, exists := rows[key]; exists {
-			change.Row = &row
+			change.Row = row
 		}
 		response.Changes = append(response.Changes, change)
 	}

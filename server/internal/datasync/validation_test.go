@@ -103,7 +103,7 @@ func TestRejectedOpIsAnsweredWithTheStoredRowOrNull(t *testing.T) {
 	changes := phone.sync(buildWrite("worries", worryID, at1000, invalid), buildWrite("worries", otherID, at1000, invalid)).Changes
 
 	require.Len(t, changes, 2)
-	require.Equal(t, buildRow("worries", worryID, at0900), *changes[0].Row)
+	require.Equal(t, buildRow("worries", worryID, at0900), changes[0].Row)
 	require.Nil(t, changes[1].Row)
 }
 
@@ -164,6 +164,16 @@ func TestTooManyOpsAreRefusedBeforeTheRestIsDecoded(t *testing.T) {
 	response := phone.Send(t, "POST", "/sync", []byte(`{"ops":[`+strings.Repeat("{},", 201)+"malformed"))
 
 	testserver.RequireError(t, response, 400, "too_many_ops")
+}
+
+func TestPayloadWithARepeatedNameRejectsOnlyItsOp(t *testing.T) {
+	_, phone := startMember(t)
+
+	statuses := phone.syncStatuses(
+		buildOp("goals", "delete", json.RawMessage(`{"id":"`+goalID+`","id":"`+rowID+`","updated_at":"`+at1000+`"}`)),
+		buildWrite("worries", worryID, at1000))
+
+	require.Equal(t, []string{"rejected", "applied"}, statuses)
 }
 
 func TestEnumValuesMayHaveSpacesAndCapitals(t *testing.T) {

@@ -4,7 +4,6 @@ import (
 	"context"
 	"fmt"
 
-	"github.com/go-json-experiment/json"
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
@@ -83,7 +82,7 @@ func (m *memberTx) writeRecords(ctx context.Context, records map[*table][]any, d
 		batch.Queue(table.statements.deleteByID, m.userID, ids)
 	}
 	for table, tableRecords := range records {
-		encodedRecords, err := json.Marshal(tableRecords, jsonOptions)
+		encodedRecords, err := encodeRows(tableRecords, len(tableRecords))
 		if err != nil {
 			return fmt.Errorf("encode records of %s: %w", table.name, err)
 		}

@@ -2,6 +2,7 @@ package httpapi
 
 import (
 	"net/http"
+	"strconv"
 
 	"fretless/internal/datasync"
 	"fretless/internal/identity"
@@ -24,8 +25,13 @@ func (h *Handlers) syncRows(w http.ResponseWriter, r *http.Request) {
 		h.writeError(w, r, err)
 		return
 	}
-	w.Header().Set("Content-Type", "application/json")
-	if err := datasync.EncodeSyncResponse(w, response); err != nil {
-		h.logInternalError(r, err)
+	body, err := datasync.EncodeSyncResponse(response)
+	if err != nil {
+		h.writeError(w, r, err)
+		return
 	}
+	w.Header().Set("Content-Type", "application/json")
+	w.Header().Set("Content-Length", strconv.Itoa(len(body)))
+	// A write fails only when the client has gone.
+	_, _ = w.Write(body)
 }
