@@ -50,7 +50,7 @@ function useReading({ session_id, messages }, otherName) {
   }, [chat, isVisible, session_id, messages.length]);
   useChatCues(({ type, message }) => {
     if (type !== "message" || message.session_id !== session_id || !isVisible) return;
-    AccessibilityInfo.announceForAccessibilityWithOptions(`${otherName}: ${message.body}`, { queue: true });
+    AccessibilityInfo.announceForAccessibility(`${otherName}: ${message.body}`);
   });
 }
 

@@ -58,6 +58,14 @@ describe("the Chat tab", () => {
     expect(screen.queryByRole("button", { name: "Start a chat" })).toBeNull();
   });
 
+  it("opens from the help sheet on another screen", async () => {
+    await renderApp(await launchSignedInDevice());
+    await pressButton("Settings");
+    await pressButton("Need help now");
+    await pressButton("Chat with a counsellor");
+    expect(await screen.findByRole("button", { name: "Start a chat" })).toBeOnTheScreen();
+  });
+
   it("says to call when offline", async () => {
     await setOnline(await openChatTab(), false);
     expect(screen.getByText("You’re offline – call instead")).toBeOnTheScreen();
@@ -156,9 +164,7 @@ describe("the conversation", () => {
 
   it("announces a new message", async () => {
     await sendReply(await openConversation(), "Take your time.");
-    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith("Alex: Take your time.", {
-      queue: true,
-    });
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith("Alex: Take your time.");
   });
 
   it("keeps a message of 2,001 characters in the box", async () => {
