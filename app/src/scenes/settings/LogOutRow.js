@@ -2,26 +2,37 @@ import LogOut from "lucide-react-native/icons/log-out";
 import { useState } from "react";
 
 import { ListRow } from "../../components/ui/ListRow";
+import { Notice } from "../../components/ui/Notice";
 import { ConfirmSheet } from "../../components/ui/Sheet";
 import { showErrorToast } from "../../components/ui/Toast";
 import { useServices } from "../../context/ServicesContext";
+import { hasUnsavedText } from "../../entities/drafts";
 import { formatCount } from "../../entities/formatting";
+import { useAccount } from "../../hooks/useAccount";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useDrafts } from "../../hooks/useDraft";
 import { useSyncStatus } from "../../hooks/useSyncStatus";
 
-function getLogOutMessage({ unsyncedCount, isOnline }) {
-  if (unsyncedCount > 0) {
-    return `You have ${formatCount(unsyncedCount, "unsynced change")}. If you log out now, unsynced changes and drafts will be lost.`;
+function getLogOutMessage({ isMember, changeCount, draftCount, isOnline }) {
+  if (!isMember) return "You’ll stop getting chats on this device.";
+  const unsavedCounts = [
+    changeCount > 0 && formatCount(changeCount, "unsynced change"),
+    draftCount > 0 && formatCount(draftCount, "draft"),
+  ].filter(Boolean);
+  if (unsavedCounts.length > 0) {
+    return `You have ${unsavedCounts.join(" and ")}. If you log out now, unsynced changes and drafts will be lost.`;
   }
   const message = "Everything is cleared from this phone, and stays safe in your account.";
   return isOnline ? message : `You’re offline, but you have no unsynced changes to lose. ${message}`;
 }
 
-export function LogOutRow() {
-  const { auth } = useServices();
+export function LogOutRow({ isMember }) {
+  const { auth, store } = useServices();
+  const account = useAccount();
   const { isOnline, pendingCount, flaggedItems } = useSyncStatus();
-  const unsyncedCount = pendingCount + flaggedItems.length + useDrafts().length;
+  const changeCount = pendingCount + flaggedItems.length;
+  const draftCount = useDrafts().filter((draft) => hasUnsavedText(draft, store)).length;
+  const hasUnsavedData = changeCount + draftCount > 0;
   const [isConfirming, setIsConfirming] = useState(false);
   const logOut = useAsyncAction(auth.logOut, { onError: showErrorToast });
   return (
@@ -30,14 +41,18 @@ export function LogOutRow() {
       <ConfirmSheet
         isOpen={isConfirming}
         title="Log out?"
-        message={getLogOutMessage({ unsyncedCount, isOnline })}
-        confirmLabel={unsyncedCount > 0 ? "Log out anyway" : "Log out"}
+        message={getLogOutMessage({ isMember, changeCount, draftCount, isOnline })}
+        confirmLabel={hasUnsavedData ? "Log out anyway" : "Log out"}
         cancelLabel="Stay signed in"
-        isDestructive={unsyncedCount > 0}
+        isDestructive={hasUnsavedData}
         isLoading={logOut.isPending}
         onConfirm={logOut.run}
         onClose={() => setIsConfirming(false)}
-      />
+      >
+        {account?.is_two_step_enabled && (
+          <Notice message="Two-step is on, so you’ll need your password or recovery code to get back in." />
+        )}
+      </ConfirmSheet>
     </>
   );
 }
