@@ -1088,18 +1088,21 @@ components:
         last_used_at: { $ref: "#/components/schemas/Timestamp" }
     DeviceList:
       type: object
-      required: [items]
+      description: "`last_sign_in_at` is the `created_at` of the account's newest session, even if that session has ended."
+      required: [items, last_sign_in_at]
       properties:
         items: { type: array, items: { $ref: "#/components/schemas/Device" } }
+        last_sign_in_at: { $ref: "#/components/schemas/Timestamp" }
     Export:
       description: Also holds one array for each synced table, under the table's name.
       type: object
-      required: [exported_at, account, devices, chats]
+      required: [exported_at, account, devices, last_sign_in_at, chats]
       additionalProperties: true
       properties:
         exported_at: { $ref: "#/components/schemas/Timestamp" }
         account: { $ref: "#/components/schemas/Account" }
         devices: { type: array, items: { $ref: "#/components/schemas/Device" } }
+        last_sign_in_at: { $ref: "#/components/schemas/Timestamp" }
         chats: { type: array, items: { $ref: "#/components/schemas/ExportedChat" } }
     NewPassword: { type: string, minLength: 10, description: At most 72 bytes of UTF-8. Never trimmed. }
     OneTimeCode: { type: string, description: Six digits. Spaces are ignored. }

@@ -27,6 +27,9 @@ export function createFakeFiles(entries = new Map()) {
     },
     listCachedFiles: async () => [...entries.values()].filter(({ uri }) => uri.startsWith(CACHE_PREFIX)),
     remove: async (uri) => void entries.delete(uri),
+    async removeTemporaryFiles() {
+      for (const uri of entries.keys()) if (!uri.startsWith(CACHE_PREFIX)) entries.delete(uri);
+    },
     removeAll: async () => entries.clear(),
   };
   return files;

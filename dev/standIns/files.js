@@ -42,6 +42,9 @@ export function createBrowserFiles() {
       return Promise.all((await cache.keys()).map((request) => describeCachedFile(cache, request)));
     },
     remove,
+    async removeTemporaryFiles() {
+      await Promise.all([...filesByUri.values()].filter(({ isCached }) => !isCached).map(({ uri }) => remove(uri)));
+    },
     async removeAll() {
       await Promise.all([...filesByUri.keys()].map(remove));
       await caches.delete(CACHE_NAME);

@@ -4,6 +4,8 @@ CREATE TABLE accounts (
     user_id uuid PRIMARY KEY REFERENCES profiles ON DELETE CASCADE,
     email text NOT NULL UNIQUE,
     password_hash bytea,
+    -- Outlives its session, so that the other devices learn of a sign-in that has already logged out.
+    last_sign_in_at timestamptz,
     -- Two-step sign-in is on exactly when this is set.
     recovery_code_hash bytea CHECK (recovery_code_hash IS NULL OR password_hash IS NOT NULL)
 );

@@ -69,5 +69,6 @@ func readStoredData(t *testing.T, member *testserver.Client) object {
 	exported := testserver.Decode[object](t, member.Send(t, "GET", "/export", nil), 200)
 	delete(exported, "exported_at")
 	delete(exported, "devices")
+	delete(exported, "last_sign_in_at")
 	return exported
 }

@@ -12,6 +12,8 @@ const ERROR_MESSAGES = {
   invalid_recovery_code: "That recovery code isn’t right. Check it and try again.",
   below_minimum_age: "You’re not old enough for an account here yet. The helplines are for you too.",
   storage_failed: "That didn’t save. Your phone may be full. Free up some space and try again.",
+  export_failed: "We couldn’t make the file. Your phone may be full. Free up some space and try again.",
+  sharing_failed: "Your phone couldn’t share the file. Please try again.",
   validation_failed: "Something here doesn’t look right. Check it and try again.",
   date_in_future: "That day hasn’t happened yet. Pick today or an earlier day.",
   date_too_old: "You can only fill in the last 7 days.",

@@ -1,12 +1,12 @@
 import { CelebrationHost } from "../components/plan/CelebrationHost";
 import { SupportCard } from "../components/support/SupportCard";
+import { DeleteAccountScreen } from "../scenes/accountData/DeleteAccountScreen";
+import { ExportScreen } from "../scenes/accountData/ExportScreen";
+import { SummaryScreen } from "../scenes/accountData/SummaryScreen";
 import { MindfulnessScreen } from "../scenes/activities/MindfulnessScreen";
-import { AppLockPinScreen } from "../scenes/appLock/AppLockPinScreen";
-import { AppLockScreen } from "../scenes/appLock/AppLockScreen";
 import { BeforeChatScreen } from "../scenes/chat/BeforeChatScreen";
 import { ConversationScreen } from "../scenes/chat/ConversationScreen";
 import { MemberChatAlerts } from "../scenes/chat/MemberChatAlerts";
-import { CrashLogScreen } from "../scenes/crashLog/CrashLogScreen";
 import { EntryEditorScreen } from "../scenes/journal/EntryEditorScreen";
 import { EntryScreen } from "../scenes/journal/EntryScreen";
 import { JournalScreen } from "../scenes/journal/JournalScreen";
@@ -23,13 +23,15 @@ import { ReadinessQuizScreen } from "../scenes/onboarding/ReadinessQuizScreen";
 import { StageScreen } from "../scenes/onboarding/StageScreen";
 import { SafetyPlanEditorScreen } from "../scenes/safetyPlan/SafetyPlanEditorScreen";
 import { SafetyPlanScreen } from "../scenes/safetyPlan/SafetyPlanScreen";
-import { SettingsScreen } from "../scenes/settings/SettingsScreen";
+import { PrivacyScreen } from "../scenes/settings/PrivacyScreen";
+import { ProfileScreen } from "../scenes/settings/ProfileScreen";
 import { HelpfulStrategiesScreen } from "../scenes/strategies/HelpfulStrategiesScreen";
 import { StrategyScreen } from "../scenes/strategies/StrategyScreen";
 import { FlaggedItemsScreen } from "../scenes/sync/FlaggedItemsScreen";
 import { WorryDetailScreen } from "../scenes/worries/WorryDetailScreen";
 import { WorryEditorScreen } from "../scenes/worries/WorryEditorScreen";
 import { WorrySavedScreen } from "../scenes/worries/WorrySavedScreen";
+import { ACCOUNT_SCREENS } from "./accountScreens";
 import { AppStack } from "./AppStack";
 import { MemberTabs } from "./MemberTabs";
 
@@ -59,11 +61,13 @@ const SCREENS = {
   Conversation: ConversationScreen,
   SafetyPlan: SafetyPlanScreen,
   SafetyPlanEditor: SafetyPlanEditorScreen,
-  AppLock: AppLockScreen,
-  AppLockPin: AppLockPinScreen,
-  CrashLog: CrashLogScreen,
   FlaggedItems: FlaggedItemsScreen,
-  Settings: SettingsScreen,
+  ...ACCOUNT_SCREENS,
+  Profile: ProfileScreen,
+  Privacy: PrivacyScreen,
+  Summary: SummaryScreen,
+  Export: ExportScreen,
+  DeleteAccount: DeleteAccountScreen,
 };
 
 export function MemberNavigator() {

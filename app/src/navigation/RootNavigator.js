@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/
 
 import { SheetHost } from "../components/ui/SheetHost";
 import { useTheme } from "../context/ThemeContext";
+import { useAccountRefresh } from "../hooks/useAccount";
 import { useScreenPrivacy } from "../hooks/useAppLock";
 import { useAuth } from "../hooks/useAuth";
 import { useProfile } from "../hooks/useRows";
@@ -60,6 +61,7 @@ const LOCKED_CONTENT = (
 export function RootNavigator() {
   const navigatorName = getNavigatorName(useAuth().status, useProfile());
   useServiceInfoRefresh();
+  useAccountRefresh();
   useScreenPrivacy();
 
   return (

@@ -55,6 +55,8 @@ export const files = {
   /** Removes the temporary or cached file at `uri`, if it exists. */
   remove: async (uri) => deleteIfExists(new File(uri)),
 
+  removeTemporaryFiles: async () => deleteIfExists(new Directory(Paths.cache, TEMPORARY_DIRECTORY)),
+
   /** Removes every temporary and cached file. */
   async removeAll() {
     deleteIfExists(new Directory(Paths.cache, DOWNLOAD_DIRECTORY));

@@ -1,8 +1,10 @@
+import { createAccountService } from "./account/accountService";
 import { createAppLockService } from "./appLock/appLockService";
 import { createChatService } from "./chat/chatService";
 import { createContentService } from "./content/contentService";
 import { createCrashLog } from "./crashLog/crashLog";
 import { createDataServices } from "./createDataServices";
+import { createExportService } from "./export/exportService";
 import { createReminderService } from "./reminders/reminderService";
 import { createServiceInfo } from "./serviceInfo/serviceInfo";
 import { createSupportCardService } from "./supportCard/supportCardService";
@@ -13,7 +15,7 @@ import { createSupportCardService } from "./supportCard/supportCardService";
  */
 export function createServices({ platform, apiUrl, fetch, getDeviceTime }) {
   const dataServices = createDataServices({ platform, apiUrl, fetch, getDeviceTime });
-  const { api, auth, store, clock, drafts, deviceStorage, preferences, accountStorage } = dataServices;
+  const { api, auth, store, clock, drafts, deviceStorage, preferences, accountStorage, accountValues } = dataServices;
 
   auth.addListener("wipe", () => platform.files.removeAll());
 
@@ -36,11 +38,14 @@ export function createServices({ platform, apiUrl, fetch, getDeviceTime }) {
   auth.addListener("signIn", supportCard.enable);
   auth.addListener("signOut", supportCard.disable);
 
+  const account = createAccountService({ api, auth, accountValues });
+  const exporter = createExportService({ api, store, drafts, clock, platform });
   const appLock = createAppLockService({ auth, clock, platform });
   const crashLog = createCrashLog({ deviceStorage, clock, platform });
 
   async function start() {
     crashLog.start();
+    await exporter.start();
     await appLock.start();
     await dataServices.start();
   }
@@ -57,6 +62,8 @@ export function createServices({ platform, apiUrl, fetch, getDeviceTime }) {
   return {
     platform,
     ...dataServices,
+    account,
+    exporter,
     content,
     reminders,
     serviceInfo,

@@ -76,8 +76,12 @@ func (s *Service) Logout(ctx context.Context, token string) error {
 	return s.store.DeleteSignInSession(ctx, sessionID)
 }
 
-// ListDevices returns the caller's sessions, newest first.
-func (s *Service) ListDevices(ctx context.Context, caller identity.Principal) ([]api.Device, error) {
+// ListDevices returns the caller's sessions, newest first, and the time of the account's last login.
+func (s *Service) ListDevices(ctx context.Context, caller identity.Principal) (api.DeviceList, error) {
+	account, err := s.loadAccount(ctx, caller)
+	if err != nil {
+		return api.DeviceList{}, err
+	}
 	sessions, err := s.store.ListSignInSessions(ctx, queries.ListSignInSessionsParams{
 		UserID: caller.UserID, Now: s.deps.Clock.Now(),
 	})
@@ -91,7 +95,15 @@ func (s *Service) ListDevices(ctx context.Context, caller identity.Principal) ([
 			LastUsedAt: session.LastUsedAt.UTC(),
 		}
 	}
-	return devices, err
+	list := api.DeviceList{Items: devices}
+	if account.LastSignInAt != nil {
+		list.LastSignInAt = account.LastSignInAt.UTC()
+	}
+	// A login can commit between the two reads.
+	if len(devices) > 0 && devices[0].CreatedAt.After(list.LastSignInAt) {
+		list.LastSignInAt = devices[0].CreatedAt
+	}
+	return list, err
 }
 
 // RevokeDevice ends sessionID if it belongs to the caller.

@@ -129,6 +129,17 @@ func TestDevicesAreListedNewestFirst(t *testing.T) {
 	require.Equal(t, []bool{false, true}, []bool{devices[0].IsCurrent, devices[1].IsCurrent})
 }
 
+func TestLastSignInTimeRemainsAfterThatSessionLogsOut(t *testing.T) {
+	f := startFixture(t)
+	f.Clock.Advance(time.Hour)
+	requireStatus(t, f.SignIn(t, email).Send(t, "POST", "/auth/logout", nil), 204)
+
+	list := testserver.Decode[api.DeviceList](t, f.member.Send(t, "GET", "/account/devices", nil), 200)
+
+	require.Len(t, list.Items, 1)
+	require.Equal(t, "2027-01-13T13:00:00Z", list.LastSignInAt.Format(time.RFC3339))
+}
+
 func TestRemoteSignOutEndsOnlyTheCallersOwnSessions(t *testing.T) {
 	f := startFixture(t)
 	path := "/account/devices/" + listDevices(t, f.member)[0].ID.String()

@@ -108,8 +108,8 @@ func (h *Handlers) ListDevices(
 	if err != nil {
 		return nil, err
 	}
-	devices, err := h.Accounts.ListDevices(ctx, caller)
-	return api.ListDevices200JSONResponse{Items: devices}, err
+	deviceList, err := h.Accounts.ListDevices(ctx, caller)
+	return api.ListDevices200JSONResponse(deviceList), err
 }
 
 // RevokeDevice handles DELETE /account/devices/{id}.

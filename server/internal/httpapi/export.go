@@ -45,13 +45,14 @@ func (h *Handlers) collectExportSections(ctx context.Context, caller identity.Pr
 	if err != nil {
 		return nil, err
 	}
-	devices, err := h.Accounts.ListDevices(ctx, caller)
+	deviceList, err := h.Accounts.ListDevices(ctx, caller)
 	if err != nil {
 		return nil, err
 	}
 	chats, err := h.Chat.ExportChats(ctx, caller.UserID)
 	return []exportSection{
-		{"exported_at", h.Clock.Now().UTC()}, {"account", account}, {"devices", devices}, {"chats", chats},
+		{"exported_at", h.Clock.Now().UTC()}, {"account", account}, {"chats", chats},
+		{"devices", deviceList.Items}, {"last_sign_in_at", deviceList.LastSignInAt},
 	}, err
 }
 

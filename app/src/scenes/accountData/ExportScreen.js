@@ -17,14 +17,14 @@ import { useAsyncAction } from "../../hooks/useAsyncAction";
 const AVATAR = { shape: "block", colour: "lime", eyes: "dots", mouth: "smile" };
 
 export function ExportScreen() {
-  const { exports } = useServices();
+  const { exporter } = useServices();
   const abortController = useRef(null);
   // The share sheet must not open after the member has left this screen or logged out.
   useEffect(() => () => abortController.current?.abort(), []);
 
   const share = useAsyncAction(() => {
     abortController.current = new AbortController();
-    return exports.shareData({ signal: abortController.current.signal });
+    return exporter.shareData({ signal: abortController.current.signal });
   });
 
   const footer = (

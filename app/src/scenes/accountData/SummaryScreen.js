@@ -47,7 +47,7 @@ function listSwitches({ identity, emotions, strategies }) {
 }
 
 function SummaryForm() {
-  const { store, exports } = useServices();
+  const { store, exporter } = useServices();
   const source = { today: useToday(), strategies: useStrategies().items, getRows: store.getRows };
   const worries = selectWorries(useRows("worries"), "active");
   const goals = selectGoals(useRows("goals"), "active");
@@ -63,7 +63,7 @@ function SummaryForm() {
     const summary = createSummary(choices, source);
     if (noteError) return showToast(noteError, "error");
     if (isSummaryEmpty(summary)) return showToast("Pick at least one thing to put on the page.", "error");
-    return exports.shareSummary(renderSummaryHtml(summary));
+    return exporter.shareSummary(renderSummaryHtml(summary));
   });
 
   const footer = (

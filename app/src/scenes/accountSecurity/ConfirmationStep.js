@@ -88,7 +88,13 @@ export function ConfirmationStep({ title, submitLabel, account, newEmail, isCode
         {hasCodeField && <ResendCodeButton onResend={onResend} />}
         {needsTwoFactors &&
           FACTOR_PAIRS.filter((pair) => pair !== factorPair).map((pair) => (
-            <Button key={pair.label} variant="link" isCompact label={pair.label} onPress={() => switchFactorPair(pair)} />
+            <Button
+              key={pair.label}
+              variant="link"
+              isCompact
+              label={pair.label}
+              onPress={() => switchFactorPair(pair)}
+            />
           ))}
       </View>
     </Screen>

@@ -53,6 +53,8 @@ function PasswordForm({ account, navigation }) {
 
 export function PasswordScreen({ navigation }) {
   return (
-    <AccountGate title={TITLE}>{({ account }) => <PasswordForm account={account} navigation={navigation} />}</AccountGate>
+    <AccountGate title={TITLE}>
+      {({ account }) => <PasswordForm account={account} navigation={navigation} />}
+    </AccountGate>
   );
 }

@@ -44,7 +44,9 @@ function TwoStepOverview({ account, navigation }) {
   const startDisabling = useAsyncAction(disabling.start, { onError: showErrorToast });
 
   if (disabling.isConfirming) {
-    return <ConfirmationStep title={TITLE} submitLabel="Turn off two-step" account={account} {...disabling.stepProps} />;
+    return (
+      <ConfirmationStep title={TITLE} submitLabel="Turn off two-step" account={account} {...disabling.stepProps} />
+    );
   }
   return (
     <Screen title={TITLE} footer={!isEnabled && <Button label="Set it up" onPress={openSetUp} />}>
@@ -65,7 +67,12 @@ function TwoStepOverview({ account, navigation }) {
       {isEnabled && (
         <>
           <Button variant="secondary" label="Get a new recovery code" onPress={openSetUp} />
-          <Button variant="link" label="Turn it off" isLoading={startDisabling.isPending} onPress={startDisabling.run} />
+          <Button
+            variant="link"
+            label="Turn it off"
+            isLoading={startDisabling.isPending}
+            onPress={startDisabling.run}
+          />
         </>
       )}
     </Screen>

@@ -73,6 +73,8 @@ function TwoStepSetUp({ account, navigation }) {
 
 export function TwoStepSetUpScreen({ navigation }) {
   return (
-    <AccountGate title={TITLE}>{({ account }) => <TwoStepSetUp account={account} navigation={navigation} />}</AccountGate>
+    <AccountGate title={TITLE}>
+      {({ account }) => <TwoStepSetUp account={account} navigation={navigation} />}
+    </AccountGate>
   );
 }

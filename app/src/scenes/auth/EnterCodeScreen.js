@@ -4,10 +4,10 @@ import { CodeField } from "../../components/ui/CredentialFields";
 import { Intro } from "../../components/ui/Intro";
 import { ResendCodeButton } from "../../components/ui/ResendCodeButton";
 import { Screen } from "../../components/ui/Screen";
+import { SubmitFooter } from "../../components/ui/SubmitFooter";
 import { useServices } from "../../context/ServicesContext";
 import { CODE_LENGTH } from "../../entities/credentials";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
-import { SubmitFooter } from "./SubmitFooter";
 import { useLogIn } from "./useLogIn";
 
 const AVATAR = { shape: "ghost", colour: "sun", eyes: "dots", mouth: "open" };

@@ -5,9 +5,9 @@ import { CodeField, PasswordField, RecoveryCodeField } from "../../components/ui
 import { Intro } from "../../components/ui/Intro";
 import { ResendCodeButton } from "../../components/ui/ResendCodeButton";
 import { Screen } from "../../components/ui/Screen";
+import { SubmitFooter } from "../../components/ui/SubmitFooter";
 import { useServices } from "../../context/ServicesContext";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
-import { SubmitFooter } from "./SubmitFooter";
 import { useLogIn } from "./useLogIn";
 
 const AVATAR = { shape: "block", colour: "sky", eyes: "calm", mouth: "smile" };

@@ -4,10 +4,10 @@ import { Button } from "../../components/ui/Button";
 import { EmailField, INVALID_EMAIL_MESSAGE, PasswordField } from "../../components/ui/CredentialFields";
 import { Intro } from "../../components/ui/Intro";
 import { Screen } from "../../components/ui/Screen";
+import { SubmitFooter } from "../../components/ui/SubmitFooter";
 import { useServices } from "../../context/ServicesContext";
 import { isValidEmail, normaliseEmail } from "../../entities/credentials";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
-import { SubmitFooter } from "./SubmitFooter";
 import { useLogIn } from "./useLogIn";
 
 const AVATAR = { shape: "blob", colour: "mint", eyes: "dots", mouth: "smile" };

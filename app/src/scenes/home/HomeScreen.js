@@ -1,5 +1,7 @@
 import Compass from "lucide-react-native/icons/compass";
 
+import { NewDeviceNotice } from "../../components/account/NewDeviceNotice";
+import { TwoStepOffer } from "../../components/account/TwoStepOffer";
 import { MoodTrendNotice } from "../../components/mood/MoodTrendNotice";
 import { LevelBar } from "../../components/plan/LevelBar";
 import { QuestList } from "../../components/plan/QuestList";
@@ -34,6 +36,7 @@ export function HomeScreen({ navigation }) {
   return (
     <TabScreen title={`${greeting}, ${profile.nickname}`} headerContent={headerContent}>
       <SyncStatus />
+      <NewDeviceNotice />
       <TodayMoodCard />
       <MoodTrendNotice />
       {isReassessmentDue(profile, today) && (
@@ -46,6 +49,7 @@ export function HomeScreen({ navigation }) {
           onPress={() => navigation.navigate("ReadinessQuiz")}
         />
       )}
+      <TwoStepOffer />
       <WorriesSection />
       <Section title="Today’s quests" actionLabel="Goals" onAction={() => navigation.navigate("Goals")}>
         <QuestList {...dailyQuests} />

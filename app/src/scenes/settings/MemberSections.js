@@ -20,7 +20,12 @@ export function HelpSection() {
     <Section title="Getting help">
       <ListGroup>
         <ListRow icon={Shield} colour="lilac" title="Safety plan" onPress={() => navigation.navigate("SafetyPlan")} />
-        <ListRow icon={Globe} title="Helpline country" subtitle={countryName} onPress={() => setIsChoosingCountry(true)} />
+        <ListRow
+          icon={Globe}
+          title="Helpline country"
+          subtitle={countryName}
+          onPress={() => setIsChoosingCountry(true)}
+        />
         <ListRow
           icon={FileText}
           colour="rose"

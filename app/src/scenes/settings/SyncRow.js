@@ -22,7 +22,9 @@ export function SyncRow() {
     return <ListRow icon={CircleAlert} colour="sun" title={title} subtitle="Not synced yet" onPress={openItems} />;
   }
   if (!isOnline) {
-    return <ListRow icon={CloudOff} colour="slate" title="Offline" subtitle={pendingText ?? "Nothing waiting to sync"} />;
+    return (
+      <ListRow icon={CloudOff} colour="slate" title="Offline" subtitle={pendingText ?? "Nothing waiting to sync"} />
+    );
   }
   if (errorCode) {
     const title = "Not syncing. Try again";

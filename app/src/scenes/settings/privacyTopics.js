@@ -55,7 +55,7 @@ export function listPrivacyTopics(service) {
       title: "If you share a phone or inbox",
       paragraphs: [
         "Anyone who can open this phone can open Fretless, unless you turn on the app lock. Anyone who can read your e-mail can sign in as you, unless you turn on two-step sign-in.",
-        "Our e-mails and reminders say “Fretless”, but nothing about feelings. Calls and texts to a helpline can show in your phone’s history.",
+        "Our e-mails and reminders show the name Fretless, but nothing about feelings. Calls and texts to a helpline can show in your phone’s history.",
       ],
     },
     {

@@ -1,17 +1,5 @@
 import { AppError } from "../../entities/AppError";
-
-const MAX_ATTEMPT_COUNT = 3;
-
-/** Repeats a request that timed out. The auth routes are idempotent. */
-async function retryOnTimeout(sendRequest) {
-  for (let attemptCount = 1; ; attemptCount += 1) {
-    try {
-      return await sendRequest();
-    } catch (error) {
-      if (error.code !== "timeout" || attemptCount === MAX_ATTEMPT_COUNT) throw error;
-    }
-  }
-}
+import { retryOnTimeout } from "../api/retryOnTimeout";
 
 /** Sign-up, sign-in and log-out. Each call rejects with an AppError that has the API client's codes. */
 export function createAuthService({ api, sessionManager, revocationQueue, platform: { random, device } }) {

@@ -28,6 +28,9 @@ export function createExportService({ api, store, drafts, clock, platform: { fil
   }
 
   return {
+    /** Removes a file that was left because the app was killed while sharing it. After a failure the next launch tries again. */
+    start: () => files.removeTemporaryFiles().catch(() => {}),
+
     /** Shares `GET /export` as JSON, with what only this device holds under `device_data`. `signal` cancels the request. */
     async shareData({ signal } = {}) {
       // Read first: a change that syncs during the request is then in both parts, and never in neither.

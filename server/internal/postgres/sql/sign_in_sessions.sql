@@ -1,4 +1,5 @@
 -- name: CreateSignInSession :exec
+WITH updated_account AS (UPDATE accounts SET last_sign_in_at = @now::timestamptz WHERE user_id = @user_id)
 INSERT INTO sign_in_sessions
     (id, user_id, device_name, created_at, last_used_at, expires_at, code_entered_at, replay_digest, replay_expires_at)
 VALUES (@id, @user_id, @device_name, @now, @now, @expires_at, @code_entered_at, @replay_digest, @replay_expires_at);

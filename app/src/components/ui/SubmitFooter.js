@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
 
-import { Button } from "../../components/ui/Button";
-import { ErrorNotice, Notice } from "../../components/ui/Notice";
+import { Button } from "./Button";
+import { ErrorNotice, Notice } from "./Notice";
 
 const SLOW_REQUEST_MS = 10_000;
 
