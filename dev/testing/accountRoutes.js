@@ -25,6 +25,7 @@ export function createAccountServer({ account, service, otherDevices = [] } = {}
       transcript_retention_days: 90,
       confidentiality_limits: "We may tell someone if you are in danger.",
       opening_intervals: [],
+      server_time: new Date().toISOString(),
       ...service,
     },
   };

@@ -104,3 +104,11 @@ test("settings offline", async ({ fretless, capture }) => {
   await pressButton(page, "Export everything");
   await capture(page, "export-offline");
 });
+
+test("counsellor's settings", async ({ fretless, capture }) => {
+  const { page } = await fretless.openCounsellor();
+  await pressButton(page, "Settings");
+  await capture(page, "settings-counsellor");
+  await pressButton(page, "Signed-in devices");
+  await expect(page.getByText("This one")).toBeVisible();
+});

@@ -1,10 +1,10 @@
 import { ConsoleAlerts } from "../scenes/console/ConsoleAlerts";
 import { QueueScreen } from "../scenes/console/QueueScreen";
 import { SessionScreen } from "../scenes/console/SessionScreen";
-import { SettingsScreen } from "../scenes/settings/SettingsScreen";
+import { ACCOUNT_SCREENS } from "./accountScreens";
 import { AppStack } from "./AppStack";
 
-const SCREENS = { Queue: QueueScreen, Session: SessionScreen, Settings: SettingsScreen };
+const SCREENS = { Queue: QueueScreen, Session: SessionScreen, ...ACCOUNT_SCREENS };
 
 export function CounsellorNavigator() {
   return (

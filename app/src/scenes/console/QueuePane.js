@@ -1,5 +1,6 @@
 import WifiOff from "lucide-react-native/icons/wifi-off";
 
+import { NewDeviceNotice } from "../../components/account/NewDeviceNotice";
 import { EmptyState } from "../../components/ui/EmptyState";
 import { Notice } from "../../components/ui/Notice";
 import { Section, SectionHeader } from "../../components/ui/Section";
@@ -87,6 +88,7 @@ export function QueuePane({ selectedId, onSelect }) {
           message="Check your connection. After 20 seconds without it, your chats go back to the queue."
         />
       )}
+      <NewDeviceNotice />
       {sessions.length > 0 && (
         <Section title="Your chats">
           {sessions.map((session) => (

@@ -44,6 +44,12 @@ describe("profile", () => {
   });
 });
 
+it("shows a counsellor only what applies to them", async () => {
+  await openSettings(null, { profile: { role: "counsellor" } });
+  expect(screen.getByRole("button", { name: "Signed-in devices" })).toBeOnTheScreen();
+  expect(screen.queryByText(/Daily reminder|Safety plan|Summary to share|Export my data|Delete account/)).toBeNull();
+});
+
 it("stores the appearance", async () => {
   const { services } = await openSettings();
   await pressControl("radio", "Dark");
