@@ -116,6 +116,11 @@ func cleanValue(schema *openapi3.Schema, value any) (cleaned any, isStorable boo
 			value = strings.ToLower(value)
 		}
 		return text.Trim(value), text.IsStorable(value)
+	case float64:
+		// -0 would give a natural key that differs from 0's, for the same stored value.
+		if value == 0 {
+			return 0.0, true
+		}
 	case []any:
 		for index := 0; schema.Items != nil && index < len(value); index++ {
 			if value[index], isStorable = cleanValue(schema.Items.Value, value[index]); !isStorable {

@@ -176,6 +176,15 @@ func TestPayloadWithARepeatedNameRejectsOnlyItsOp(t *testing.T) {
 	require.Equal(t, []string{"rejected", "applied"}, statuses)
 }
 
+func TestSlotIndexOfNegativeZeroIsTheSameQuestAsZero(t *testing.T) {
+	_, phone := startMember(t)
+	phone.apply(buildWrite("quests", rowID, at0900, object{"slot_index": 0}))
+
+	phone.apply(buildWrite("quests", otherID, at1000, object{"slot_index": json.RawMessage("-0.0")}))
+
+	require.Len(t, phone.rows["quests"], 1)
+}
+
 func TestEnumValuesMayHaveSpacesAndCapitals(t *testing.T) {
 	_, phone := startMember(t)
 
