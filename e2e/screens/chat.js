@@ -4,7 +4,7 @@ import { expect, setOffline } from "../support/test";
 
 const HOUR_MS = 3_600_000;
 
-/** Opens a member's device whose socket the scenario can cut, with `socketControl.cut()`, and restore. */
+/** Opens a member's device. `cutSocket()` closes its chat socket and refuses every later one. */
 async function openMemberWithSocketControl(fretless) {
   let isCut = false;
   const routes = [];
@@ -107,7 +107,6 @@ test("conversation", async ({ fretless, chatUsers, capture }) => {
   await pressButton(page, "Back");
   await counsellor.sendMessage(session_id, "I’m still here. There’s no rush.");
   await expect(page.getByRole("tab", { name: "Chat, 1 new message" })).toBeVisible();
-  await page.getByText("New message in Chat").click();
   await capture(page, "tab-active");
   await pressButton(page, "Back to your chat");
   await pressButton(page, "End chat");

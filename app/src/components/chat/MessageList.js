@@ -2,7 +2,6 @@ import { useEffect, useRef } from "react";
 import { AccessibilityInfo, FlatList } from "react-native";
 
 import { useServices } from "../../context/ServicesContext";
-import { isSessionOpen } from "../../entities/chat";
 import { useChatCues, useIsScreenVisible } from "../../hooks/chat";
 import { ContentColumn } from "../ui/ScreenBody";
 import { MessageBubble, TypingBubble } from "./Bubbles";
@@ -75,7 +74,9 @@ export function MessageList({ session, role, otherName, header, footer }) {
       ListHeaderComponent={<ContentColumn className="gap-3 pb-2 pt-3">{header}</ContentColumn>}
       ListFooterComponent={
         <ContentColumn className="gap-3 pb-2">
-          {session.isTyping && isSessionOpen(session) && <TypingBubble senderName={otherName} />}
+          {session.isTyping && session.state === "active" && !session.isEnding && (
+            <TypingBubble senderName={otherName} />
+          )}
           {footer}
         </ContentColumn>
       }

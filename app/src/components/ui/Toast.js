@@ -36,12 +36,16 @@ export function ToastHost() {
   return <Toast config={renderers} topOffset={insets.top + HEADER_CLEARANCE} />;
 }
 
+export function hideToast() {
+  Toast.hide();
+}
+
 let areToastsMuted = false;
 
 /** The app lock mutes toasts, because the hidden screens can still raise one. */
 export function setToastsMuted(isMuted) {
   areToastsMuted = isMuted;
-  if (isMuted) Toast.hide();
+  if (isMuted) hideToast();
 }
 
 /**
@@ -54,7 +58,7 @@ export function showToast(message, kind = "success", { isPublic = false } = {}) 
     type: kind,
     text1: message,
     visibilityTime: kind === "success" ? 2500 : 6000,
-    onPress: () => Toast.hide(),
+    onPress: hideToast,
   });
   AccessibilityInfo.announceForAccessibility(message);
 }

@@ -4,15 +4,19 @@ import LogOut from "lucide-react-native/icons/log-out";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 
 import { Button } from "../../components/ui/Button";
+import { Intro } from "../../components/ui/Intro";
 import { ListGroup, ListRow } from "../../components/ui/ListRow";
 import { Notice } from "../../components/ui/Notice";
 import { Screen } from "../../components/ui/Screen";
 import { useServices } from "../../context/ServicesContext";
 import { formatCount } from "../../entities/formatting";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
+import { useIsShortWindow } from "../../hooks/useIsShortWindow";
 import { useServiceInfo } from "../../hooks/useServiceInfo";
 import { useSyncStatus } from "../../hooks/useSyncStatus";
 import { PhoneLines } from "./PhoneLines";
+
+const LISTENING_AVATAR = { shape: "drop", colour: "sky", eyes: "dots", mouth: "smile" };
 
 const REFUSALS = {
   service_closed: { title: "Chat has just closed", message: "You can still call or text someone." },
@@ -54,6 +58,7 @@ export function BeforeChatScreen({ navigation }) {
   const { chat } = useServices();
   const { service } = useServiceInfo();
   const { isOnline } = useSyncStatus();
+  const isShort = useIsShortWindow();
   const start = useAsyncAction(async () => {
     await chat.startChat();
     if (navigation.isFocused()) navigation.replace("Conversation");
@@ -73,6 +78,13 @@ export function BeforeChatScreen({ navigation }) {
           <Notice kind="error" {...problem} />
           <PhoneLines />
         </>
+      )}
+      {!problem && !isShort && (
+        <Intro
+          avatar={LISTENING_AVATAR}
+          title="Go at your own pace"
+          message="You don’t need the right words. Here’s how chat works."
+        />
       )}
       <ChatTerms service={service} />
     </Screen>

@@ -1,4 +1,4 @@
-import { StackActions } from "@react-navigation/native";
+import { StackActions, useFocusEffect } from "@react-navigation/native";
 import LogOut from "lucide-react-native/icons/log-out";
 import { useState } from "react";
 import { Keyboard } from "react-native";
@@ -11,6 +11,7 @@ import { Notice } from "../../components/ui/Notice";
 import { FixedScreen } from "../../components/ui/Screen";
 import { ContentColumn } from "../../components/ui/ScreenBody";
 import { ConfirmSheet } from "../../components/ui/Sheet";
+import { hideToast } from "../../components/ui/Toast";
 import { useServices } from "../../context/ServicesContext";
 import { isSessionOpen } from "../../entities/chat";
 import { useSyncStatus } from "../../hooks/useSyncStatus";
@@ -107,8 +108,8 @@ function Conversation({ session, navigation }) {
           <>
             {isWaiting && !return_reason && <WaitingPanel session={session} />}
             <TranscriptNote>
-              {counsellor_nickname ? `${counsellor_nickname} is a counsellor, and` : "Your counsellor"} sees your
-              nickname, your age band and this chat. Never your worries, moods or journal.
+              {counsellor_nickname ?? "Your counsellor"} sees your nickname, your age band and this chat. Never your
+              worries, moods or journal.
             </TranscriptNote>
           </>
         }
@@ -135,6 +136,8 @@ function Conversation({ session, navigation }) {
 /** Without a session the screen is blank, so that a quick exit hides the chat before the transition starts. */
 export function ConversationScreen({ navigation }) {
   const session = useMemberSession();
+  // A toast from the previous screen would cover "Quick exit".
+  useFocusEffect(hideToast);
   return (
     <FixedScreen title={session && (session.counsellor_nickname ?? "Chat")}>
       {session && <Conversation session={session} navigation={navigation} />}

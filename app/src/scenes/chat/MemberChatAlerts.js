@@ -32,10 +32,12 @@ export function MemberChatAlerts() {
   const serverTime = useServerTime(isWaiting);
   const phoneLineReason = isWaiting ? getPhoneLineReason(session, serverTime) : null;
 
-  const isInConversation = () => navigation.getCurrentRoute()?.name === "Conversation";
+  const getRouteName = () => navigation.getCurrentRoute()?.name;
+  const isInConversation = () => getRouteName() === "Conversation";
 
   function showNews(text) {
-    if (!isInConversation()) showToast(text, "info");
+    // Both chat screens show the news themselves, and a toast would cover it.
+    if (!["Chat", "Conversation"].includes(getRouteName())) showToast(text, "info");
     else if (!isLocked) AccessibilityInfo.announceForAccessibility(text);
   }
 

@@ -1,4 +1,5 @@
 import WifiOff from "lucide-react-native/icons/wifi-off";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { NewDeviceNotice } from "../../components/account/NewDeviceNotice";
 import { EmptyState } from "../../components/ui/EmptyState";
@@ -41,7 +42,6 @@ function AvailabilityToggle({ isAvailable }) {
 }
 
 function formatQueueSummary(queue, serverTime) {
-  if (!queue) return "Connecting…";
   const longestWait = queue.items.find(({ state }) => state === "waiting");
   if (!longestWait) return "Nobody waiting";
   const waitingCount = queue.item_count - queue.items.filter(({ state }) => state === "closed").length;
@@ -56,16 +56,20 @@ export function QueuePane({ selectedId, onSelect }) {
   const { isOnline } = useSyncStatus();
   const { error } = useServiceInfo();
   const serverTime = useServerTime();
+  const insets = useSafeAreaInsets();
+  // Without a connection the last queue may be out of date, and nothing in it can be accepted.
+  const liveQueue = isConnected ? queue : null;
   const isAtCapacity = sessions.filter(({ state }) => state === "active").length >= MAX_ACTIVE_CHATS;
   const isFirstAttempt = !queue && isOnline && !error;
 
   return (
     <TabScreen
       title="Queue"
-      subtitle={formatQueueSummary(queue, serverTime)}
+      subtitle={liveQueue ? formatQueueSummary(liveQueue, serverTime) : "Connecting…"}
+      bottomPadding={insets.bottom}
       headerContent={<AvailabilityToggle isAvailable={queue?.is_available ?? false} />}
       list={{
-        data: queue?.items ?? [],
+        data: liveQueue?.items ?? [],
         keyExtractor: ({ session_id }) => session_id,
         renderItem: ({ item, index }) => (
           <WaitingRow
@@ -103,8 +107,8 @@ export function QueuePane({ selectedId, onSelect }) {
       )}
       <SectionHeader title="Waiting" />
       {isAtCapacity && <Notice message="You have three chats open. Close one or hand it back to accept another." />}
-      {!queue && <Skeleton />}
-      {queue?.items.length === 0 && (
+      {!liveQueue && <Skeleton />}
+      {liveQueue?.items.length === 0 && (
         <EmptyState
           avatar={EMPTY_QUEUE_AVATAR}
           title="The queue is empty"

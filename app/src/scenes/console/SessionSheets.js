@@ -5,6 +5,7 @@ import { Button } from "../../components/ui/Button";
 import { ListGroup, ListRow } from "../../components/ui/ListRow";
 import { ErrorNotice, Notice } from "../../components/ui/Notice";
 import { ConfirmSheet, Sheet } from "../../components/ui/Sheet";
+import { Skeleton } from "../../components/ui/Skeleton";
 import { Text } from "../../components/ui/Text";
 import { TextField } from "../../components/ui/TextField";
 import { showToast } from "../../components/ui/Toast";
@@ -23,7 +24,8 @@ function ServiceList({ name, children }) {
   const { service, error, refresh } = useServiceInfo();
   const items = service?.[name];
   if (items?.length > 0) return children(items);
-  if (items || !error) return <Text tone="muted">Your service hasn’t added any.</Text>;
+  if (items) return <Text tone="muted">Your service hasn’t added any.</Text>;
+  if (!error) return <Skeleton />;
   return (
     <Notice kind="error" message={getErrorMessage(error)}>
       <Button label="Try again" variant="secondary" isCompact onPress={refresh} />
