@@ -66,7 +66,8 @@ func Load(path string) (*Config, error) {
 // Parse validates a YAML document. The error names each invalid key; an unknown key is an error too.
 func Parse(data []byte) (*Config, error) {
 	var file configFile
-	// goccy/go-yaml, unlike this parser, reads the unquoted range in [09:00-17:00] as a mapping.
+	// Text copied from a web page can hold no-break spaces, which YAML does not treat as spaces.
+	data = bytes.ReplaceAll(data, []byte("\u00a0"), []byte(" "))
 	decoder := yaml.NewDecoder(bytes.NewReader(data))
 	decoder.KnownFields(true)
 	if err := decoder.Decode(&file); err != nil && !errors.Is(err, io.EOF) {

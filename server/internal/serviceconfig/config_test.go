@@ -26,6 +26,13 @@ opening_hours: {Monday: [" 09:00 - 17:00 "]}
 closed_dates: [2027-12-25]
 `
 
+func TestReadsNoBreakSpacesAsSpaces(t *testing.T) {
+	config, err := serviceconfig.Parse([]byte(strings.ReplaceAll(validYAML, " ", "\u00a0")))
+
+	require.NoError(t, err)
+	assert.Equal(t, "0808 157 0192", config.PhoneNumber)
+}
+
 func TestNamesThePathOfAMissingFile(t *testing.T) {
 	_, err := serviceconfig.Load("missing.yaml")
 	require.ErrorContains(t, err, "missing.yaml")
