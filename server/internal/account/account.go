@@ -5,7 +5,9 @@ package account
 
 import (
 	"context"
+	"crypto/rand"
 	"log/slog"
+	"sync"
 	"time"
 
 	"github.com/google/uuid"
@@ -35,6 +37,8 @@ type Dependencies struct {
 	ServiceConfig *serviceconfig.Config
 	TokenSecret   []byte
 	EndChats      EndChatsFunc
+	// PasswordHashCost is bcrypt's cost.
+	PasswordHashCost int
 }
 
 // Service implements the account operations.
@@ -43,11 +47,14 @@ type Service struct {
 	signer signer
 	// store runs single statements without a transaction, and so without row-level policies.
 	store *queries.Queries
+	// getDecoyHash is compared when an address has no password, so that the response takes as long as for one that has.
+	getDecoyHash func() ([]byte, error)
 }
 
 // NewService returns a Service and adds its jobs to deps.Jobs.
 func NewService(deps Dependencies) *Service {
 	service := &Service{deps: deps, signer: signer{secret: deps.TokenSecret}, store: queries.New(deps.DB.Pool)}
+	service.getDecoyHash = sync.OnceValues(func() ([]byte, error) { return service.hashPassword(rand.Text()) })
 	jobs.AddWorker(deps.Jobs, river.Worker[sendCodeArgs](&sendCodeWorker{service: service}))
 	deps.Jobs.AddPeriodic("delete_expired_sign_in_rows", cleanUpInterval, service.deleteExpiredRows)
 	return service

@@ -9,7 +9,6 @@ import (
 	"errors"
 	"slices"
 	"strings"
-	"sync"
 
 	"github.com/jackc/pgx/v5"
 	"golang.org/x/crypto/bcrypt"
@@ -40,11 +39,8 @@ type Credentials struct {
 	RecoveryCode string
 }
 
-// getDecoyHash is compared when an address has no password, so that the response takes as long as for one that has.
-var getDecoyHash = sync.OnceValues(func() ([]byte, error) { return hashPassword(rand.Text()) })
-
-func hashPassword(password string) ([]byte, error) {
-	return bcrypt.GenerateFromPassword([]byte(password), bcrypt.DefaultCost)
+func (s *Service) hashPassword(password string) ([]byte, error) {
+	return bcrypt.GenerateFromPassword([]byte(password), s.deps.PasswordHashCost)
 }
 
 func matchesPassword(hash []byte, password string) bool {
@@ -69,7 +65,7 @@ func (s *Service) verifyPassword(ctx context.Context, email, password string) ([
 	}
 	hash := account.PasswordHash
 	if hash == nil {
-		if hash, err = getDecoyHash(); err != nil {
+		if hash, err = s.getDecoyHash(); err != nil {
 			return nil, err
 		}
 	}

@@ -38,7 +38,7 @@ func (s *Service) SetPassword(ctx context.Context, caller identity.Principal, pa
 		// A retry after a lost response, whose code has been used.
 		return nil
 	}
-	hash, err := hashPassword(password)
+	hash, err := s.hashPassword(password)
 	if err != nil {
 		return err
 	}

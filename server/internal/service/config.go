@@ -8,6 +8,8 @@ import (
 	"net/url"
 	"strings"
 
+	"golang.org/x/crypto/bcrypt"
+
 	"fretless/internal/keyring"
 	"fretless/internal/mail"
 	"fretless/internal/serviceconfig"
@@ -25,6 +27,8 @@ type Config struct {
 	Counselling    *serviceconfig.Config
 	TrustedProxies []string
 	AllowedOrigins []string
+	// PasswordHashCost has no variable, so that a deployment cannot lower it.
+	PasswordHashCost int
 }
 
 // Environment returns the value of a variable, or "" if it is unset, like os.Getenv.
@@ -32,7 +36,7 @@ type Environment func(name string) string
 
 // LoadConfig reads every setting. Its error names each one that is missing or invalid.
 func LoadConfig(environment Environment) (Config, error) {
-	var config Config
+	config := Config{PasswordHashCost: bcrypt.DefaultCost}
 	err := errors.Join(
 		ReadRequired(environment, "DATABASE_URL", &config.DatabaseURL, ParseString),
 		ReadRequired(environment, "HTTP_ADDRESS", &config.HTTPAddress, parseAddress),

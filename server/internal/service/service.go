@@ -57,14 +57,15 @@ func New(ctx context.Context, config Config, db *postgres.DB, clock clockwork.Cl
 		return nil, err
 	}
 	accounts := account.NewService(account.Dependencies{
-		DB:            db,
-		Clock:         clock,
-		Logger:        logger,
-		Jobs:          jobRunner,
-		Mail:          mailSender,
-		ServiceConfig: config.Counselling,
-		TokenSecret:   config.TokenSecret,
-		EndChats:      chat.Detacher{Clock: clock}.EndChats,
+		DB:               db,
+		Clock:            clock,
+		Logger:           logger,
+		Jobs:             jobRunner,
+		Mail:             mailSender,
+		ServiceConfig:    config.Counselling,
+		TokenSecret:      config.TokenSecret,
+		PasswordHashCost: config.PasswordHashCost,
+		EndChats:         chat.Detacher{Clock: clock}.EndChats,
 	})
 	chats := chat.NewService(db, config.Keyring, config.Counselling, clock, logger)
 	chats.RegisterJobs(jobRunner)

@@ -13,6 +13,7 @@ import (
 
 	"github.com/jonboulle/clockwork"
 	"github.com/stretchr/testify/require"
+	"golang.org/x/crypto/bcrypt"
 
 	"fretless/internal/mail/mailtest"
 	"fretless/internal/postgres"
@@ -76,6 +77,8 @@ func start(t testing.TB, clock *clockwork.FakeClock, mailServer *mailtest.Server
 	}
 	config, err := service.LoadConfig(func(name string) string { return settings[name] })
 	require.NoError(t, err)
+	// Under the race detector, one hash at the default cost takes about a second.
+	config.PasswordHashCost = bcrypt.MinCost
 	server := &Server{
 		DB: testdb.Open(t, config.DatabaseURL), Clock: clock, Settings: settings, Mail: mailServer, logs: &logBuffer{},
 	}

@@ -6,8 +6,8 @@ import (
 	"path/filepath"
 	"testing"
 
-	"github.com/goccy/go-yaml"
 	"github.com/stretchr/testify/require"
+	"go.yaml.in/yaml/v3"
 )
 
 // WriteServiceConfig returns a value for SERVICE_CONFIG_PATH. The service is open at all hours, unless overrides
