@@ -1,7 +1,7 @@
 import { listIsoWeekDays } from "../../app/src/entities/days";
 import { getButton, openTab, pressButton } from "../support/controls";
 import { formatDayName, getFace, getQuestCheckboxes } from "../support/dailyPlan";
-import { expect, getDayBeforeToday, listRows, requestApi, setOffline, test } from "../support/test";
+import { expect, getDayBeforeToday, listRows, requestApi, setOffline, test, writeRows } from "../support/test";
 
 const GOAL_ID = "7b0c8f0e-3f0a-4b6e-9d53-2f4d1c6a8e11";
 const FUTURE_MESSAGE = "That day hasn’t happened yet. Pick today or an earlier day.";
@@ -35,9 +35,9 @@ test("acceptance check 5: Log mood for tomorrow's date", async ({ fretless }) =>
 
   await expect(page.getByRole("alert")).toHaveText(FUTURE_MESSAGE);
   await expect(page.getByText("Today", { exact: true }).filter({ visible: true }).last()).toBeVisible();
-  await expect(
-    requestApi(account, "POST", "/mood-entries", { mood: 4, logged_for: getDayBeforeToday(-2) }),
-  ).rejects.toThrow("date_in_future");
+  await expect(writeRows(account, { mood_entries: [{ mood: 4, logged_for: getDayBeforeToday(-1) }] })).rejects.toThrow(
+    "date_in_future",
+  );
   expect(await listRows(account, "mood_entries")).toEqual([]);
 });
 

@@ -12,8 +12,8 @@ import { Skeleton } from "../../components/ui/Skeleton";
 import { Heading, Text } from "../../components/ui/Text";
 import { formatCount } from "../../entities/formatting";
 import { insertMonthHeadings, searchEntries, sortNewestFirst } from "../../entities/journal";
+import { useIsAwaitingFirstPull } from "../../hooks/useIsAwaitingFirstPull";
 import { useAreTablesLoaded, useRows } from "../../hooks/useRows";
-import { useSyncStatus } from "../../hooks/useSyncStatus";
 import { DraftsSection } from "./DraftsSection";
 import { EntryRow } from "./EntryRow";
 
@@ -22,8 +22,8 @@ const NO_MATCHES_AVATAR = { shape: "blob", colour: "slate", eyes: "wide", mouth:
 
 function NoEntries() {
   const isLoaded = useAreTablesLoaded("journal_entries");
-  const { hasSynced, isOnline, errorCode } = useSyncStatus();
-  if (!isLoaded || (!hasSynced && isOnline && !errorCode)) return <Skeleton heights={[96, 96]} />;
+  const isAwaitingFirstPull = useIsAwaitingFirstPull();
+  if (!isLoaded || isAwaitingFirstPull) return <Skeleton heights={[96, 96]} />;
   return (
     <EmptyState
       avatar={NO_ENTRIES_AVATAR}

@@ -11,8 +11,8 @@ import { SegmentedControl } from "../../components/ui/SegmentedControl";
 import { Skeleton } from "../../components/ui/Skeleton";
 import { TabScreen } from "../../components/ui/TabScreen";
 import { selectWorries } from "../../entities/worries";
+import { useIsAwaitingFirstPull } from "../../hooks/useIsAwaitingFirstPull";
 import { useRows } from "../../hooks/useRows";
-import { useSyncStatus } from "../../hooks/useSyncStatus";
 import { WorryRow } from "./WorryRow";
 
 const STATUS_OPTIONS = [
@@ -32,8 +32,8 @@ const FIRST_WORRY_AVATAR = { shape: "cloud", colour: "lilac", eyes: "dots", mout
 const RESTING_AVATAR = { shape: "drop", colour: "mint", eyes: "calm", mouth: "smile" };
 
 function NoWorries({ onCreate }) {
-  const { hasSynced, isOnline, errorCode } = useSyncStatus();
-  if (!hasSynced && isOnline && !errorCode) return <Skeleton heights={[100, 100, 100]} />;
+  const isAwaitingFirstPull = useIsAwaitingFirstPull();
+  if (isAwaitingFirstPull) return <Skeleton heights={[100, 100, 100]} />;
   return (
     <View className="grow justify-center">
       <EmptyState

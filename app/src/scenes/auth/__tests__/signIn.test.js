@@ -70,7 +70,7 @@ describe("signing in", () => {
     const { server } = await renderSignedOutApp();
     await requestCode();
     await typeInto("Six-digit code", ` ${server.getCode(TEST_EMAIL).replace(/^\d{3}/, "$& ")} `);
-    expect(await screen.findByText("How’s today going?")).toBeOnTheScreen();
+    expect(await screen.findByText("Hi, Sam")).toBeOnTheScreen();
   });
 
   it("explains a wrong code", async () => {

@@ -1,6 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 
-import { pressButton, pressControl } from "../../../../../dev/testing/interactions";
+import { pressButton, pressControl, typeInto } from "../../../../../dev/testing/interactions";
 import { launchMemberAt } from "../../../../../dev/testing/launchMemberAt";
 import { renderApp } from "../../../../../dev/testing/renderApp";
 
@@ -37,6 +37,20 @@ test("keeps the words and the note when the face changes", async () => {
   await pressControl("radio", "Low");
 
   expect(services.store.getRows("mood_entries")).toMatchObject([{ mood: 2, emotions: ["Calm"], note: "Quiet day" }]);
+});
+
+test("reopens an unsaved check-in with the face that was tapped on Home since", async () => {
+  await renderHome({ rows: { mood_entries: [{ logged_for: "2026-01-11", mood: 4 }] } });
+  await pressButton(/Add words or a note/);
+  await pressControl("radio", "Great");
+  await typeInto("Note (optional)", "Half a thought");
+  await pressButton("Back");
+
+  await pressControl("radio", "Low");
+  await pressButton(/Add words or a note/);
+
+  expect(screen.getByRole("radio", { name: "Low" })).toBeChecked();
+  expect(screen.getByLabelText("Note (optional)")).toHaveDisplayValue("Half a thought");
 });
 
 test("says so when the mood cannot be stored, and selects no face", async () => {
