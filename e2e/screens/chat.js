@@ -32,7 +32,10 @@ test("chat tab without a chat", async ({ fretless, capture }) => {
   await pressButton(page, "Join the queue");
   await expect(page.getByText("We can’t reach chat")).toBeVisible();
   await capture(page, "before-chat-refused");
+  await page.route("**/service", (route) => route.abort());
   await pressButton(page, "Back");
+  await expect(getButton(page, "Try again")).toBeVisible();
+  await capture(page, "tab-unreachable");
   await setOffline(page, true);
   await expect(page.getByText("You’re offline – call instead")).toBeVisible();
   await capture(page, "tab-offline");
@@ -66,6 +69,9 @@ test("waiting", async ({ fretless, chatUsers, capture }) => {
   await joinQueue(page);
   await expect(page.getByText(/You can start writing/)).toContainText("The wait is");
   await capture(page, "waiting");
+  await pressButton(page, "Back");
+  await capture(page, "tab-waiting");
+  await pressButton(page, "Back to your chat");
   counsellor.send({ type: "availability", is_available: false });
   await expect(page.getByText("No counsellor is available just now")).toBeVisible();
   await capture(page, "waiting-phone-line");

@@ -1,5 +1,6 @@
 import Siren from "lucide-react-native/icons/siren";
 import { View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 
 import { useContactActions } from "../../components/support/useContactActions";
 import { Button } from "../../components/ui/Button";
@@ -8,18 +9,21 @@ import { Text } from "../../components/ui/Text";
 import { useHelplines } from "../../hooks/useHelplines";
 import { HelpSheetButton } from "./PhoneLines";
 
-/** Emergency options above the transcript. It gives up height before the composer does when the keyboard opens. */
+/** Emergency options above the transcript. With the keyboard open it keeps only its buttons, to leave room to chat. */
 export function RiskBanner() {
   const [emergencyNumber] = useHelplines().emergencyNumbers;
   const { startCall } = useContactActions();
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   return (
     <View className="shrink overflow-hidden bg-help">
       <ContentColumn className="gap-2 py-2.5">
-        <Text variant="captionStrong" tone="onHelp" maxFontSizeMultiplier={1.3}>
-          {emergencyNumber
-            ? "In danger now? You can get urgent help and keep chatting."
-            : "In danger now? Call your local emergency number. You can keep chatting."}
-        </Text>
+        {!(isKeyboardVisible && emergencyNumber) && (
+          <Text variant="captionStrong" tone="onHelp" maxFontSizeMultiplier={1.3}>
+            {emergencyNumber
+              ? "In danger now? You can get urgent help and keep chatting."
+              : "In danger now? Call your local emergency number. You can keep chatting."}
+          </Text>
+        )}
         <View className="flex-row gap-2">
           {emergencyNumber && (
             <Button

@@ -6,6 +6,6 @@ export function useSessionStatus(session) {
   const isConnected = useIsChatConnected();
   if (!isSessionOpen(session)) return { kind: "ended", label: "Chat ended" };
   if (!isConnected) return { kind: "pending", label: "Reconnecting…" };
-  if (session.state === "waiting") return { kind: "pending", label: "Waiting" };
-  return { kind: "live", label: "Connected" };
+  if (session.state === "active") return { kind: "live", label: "Connected" };
+  return { kind: "pending", label: session.queued ? `Waiting · no. ${session.queued.position}` : "Waiting" };
 }
