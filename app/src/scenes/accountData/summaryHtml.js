@@ -4,21 +4,21 @@ import { MOOD_LABELS, MOOD_VALUES } from "../../entities/moods";
 import { formatTags } from "../../entities/worries";
 import { lightColours as colours, moodColours } from "../../styles/tokens";
 
-const CHART = { width: 680, left: 56, bottom: 110, stepHeight: 20, height: 130 };
+const CHART = { width: 660, left: 56, bottom: 90, stepHeight: 16, height: 108 };
 
 // The page margin is padding, because the iOS print formatter ignores the margin of @page.
 const STYLES = `
   @page { size: A4; margin: 0 }
   * { margin: 0; box-sizing: border-box; -webkit-print-color-adjust: exact; print-color-adjust: exact }
-  body { padding: 32px 40px 0; color: ${colours.ink}; font: 12px/16px system-ui, sans-serif; overflow-wrap: anywhere }
-  header { padding: 14px 18px; border-radius: 12px; background: ${colours.panel} }
+  body { padding: 32px 40px 0; color: ${colours.ink}; font: 11px/14px system-ui, sans-serif; overflow-wrap: anywhere }
+  header { padding: 10px 16px; border-radius: 12px; background: ${colours.panel} }
   h1 { font-size: 22px; line-height: 28px }
-  h2 { margin: 14px 0 4px; font-size: 14px; line-height: 18px }
-  svg { display: block; width: 100%; height: ${CHART.height}px; font-size: 11px; fill: ${colours.muted} }
+  h2 { margin: 12px 0 4px; font-size: 14px; line-height: 18px }
+  svg { display: block; width: 100%; height: ${CHART.height}px; font-size: 10px; fill: ${colours.muted} }
   table { width: 100%; border-collapse: collapse; table-layout: fixed }
-  td { padding: 4px 12px 4px 0; border-top: 1px solid ${colours.border}; vertical-align: top }
-  td + td { width: 30%; padding-right: 0 }
-  small, footer { color: ${colours.muted}; font-size: 10px }
+  td { padding: 3px 12px 3px 0; border-top: 1px solid ${colours.border}; vertical-align: top }
+  td + td { width: 27%; padding-right: 0 }
+  small, footer { color: ${colours.muted}; font-size: 10px; line-height: 12px }
   footer { margin-top: 14px }
 `;
 
@@ -78,10 +78,7 @@ const renderGoalCells = ({ title, targetPerWeek, checkedCount, dayCount }) => [
   `Done on ${checkedCount} of ${formatCount(dayCount, "day")}<br><small>My aim: ${targetPerWeek} a week</small>`,
 ];
 
-const renderStrategyCells = ({ title, helpfulCount }) => [
-  renderText(title),
-  `Helped ${formatCount(helpfulCount, "time")}`,
-];
+const renderStrategy = ({ title, helpfulCount }) => `${renderText(title)} (${formatCount(helpfulCount, "time")})`;
 
 /** Returns the page for a result of `createSummary`. It has no script, and its policy blocks every resource. */
 export function renderSummaryHtml({ firstDay, lastDay, identity, note, mood, emotions, worries, goals, strategies }) {
@@ -103,7 +100,7 @@ export function renderSummaryHtml({ firstDay, lastDay, identity, note, mood, emo
   ${renderSection("Feelings I picked most", renderParagraph(emotions.map(renderEmotion).join(" · ")))}
   ${renderSection("My worries, and how big they feel", renderTable(worries.map(renderWorryCells)))}
   ${renderSection("What I’m working on", renderTable(goals.map(renderGoalCells)))}
-  ${renderSection("What has helped", renderTable(strategies.map(renderStrategyCells)))}
+  ${renderSection("What has helped", renderParagraph(strategies.map(renderStrategy).join(" · ")))}
   <footer>Made with Fretless from my own check-ins. I chose what to include. It isn’t an assessment or a diagnosis.</footer>
 </body>
 </html>`;
