@@ -1,3 +1,4 @@
+import { signIn, signOut } from "../../dev/seed/accounts";
 import { pressButton } from "../support/controls";
 import { openSettingsPage, switchAppAndReturn, typeWorry } from "../support/safety";
 import { fillField, PASSWORD, readRecoveryCode } from "../support/settings";
@@ -53,8 +54,8 @@ test("two-step and password", async ({ fretless, capture }) => {
   await capture(page, "confirmation-errors");
 });
 
-test("e-mail and devices", async ({ fretless, capture }) => {
-  const { account, page } = await fretless.openMember();
+test("e-mail and devices", async ({ fretless, backend, capture }) => {
+  const { account, page } = await fretless.openMember({ password: PASSWORD });
   await (await fretless.openDevice(account)).close();
   await switchAppAndReturn(page);
   await captureAt(capture, page.getByText("A new device signed in"), "new-device");
@@ -62,7 +63,11 @@ test("e-mail and devices", async ({ fretless, capture }) => {
   await capture(page, "devices");
   await pressButton(page, /^Sign out: Browser preview/);
   await capture(page, "devices-sign-out");
-  await pressButton(page, "Cancel");
+  await pressButton(page, "Sign it out");
+  await expect(page.getByText("That device is signed out")).toBeVisible();
+  await signOut(await signIn(backend, { email: account.email, password: PASSWORD }));
+  await switchAppAndReturn(page);
+  await captureAt(capture, page.getByText("Signed in, then out again"), "devices-ended");
   await pressButton(page, "Back");
   await openSettingsPage(page, /^E-mail/);
   await fillField(page, "New e-mail", createUniqueEmail());
@@ -78,7 +83,7 @@ test("export, summary and deletion", async ({ fretless, capture }) => {
   await expect(page.getByRole("switch", { name: "Mood chart" })).toBeVisible();
   await capture(page, "summary");
   await page.getByRole("checkbox").last().click();
-  await capture(page, "summary-end");
+  await captureAt(capture, page.getByRole("checkbox").last(), "summary-end");
   await pressButton(page, "Back");
   await pressButton(page, "Delete account");
   await capture(page, "delete-account");

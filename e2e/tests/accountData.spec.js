@@ -1,3 +1,6 @@
+import { createChatClient } from "../../dev/testing/chatClient";
+import { openChatSocket } from "../../dev/testing/chatSocket";
+import { test as chatTest } from "../support/chat";
 import { getButton, pressButton } from "../support/controls";
 import { openSettingsPage, SAFETY_PLAN, switchAppAndReturn, typeWorry } from "../support/safety";
 import { fillField, PASSWORD, readSharedFile } from "../support/settings";
@@ -63,4 +66,20 @@ test("the export holds the server's data, an unsynced change and a draft", async
       drafts: { "worry/new": { title: "Only a draft" } },
     },
   });
+});
+
+chatTest("the export holds a chat", async ({ fretless }) => {
+  const account = await fretless.createMember();
+  const client = createChatClient(openChatSocket(account));
+  await client.takeEvent("ready");
+  const sessionId = await client.startChat();
+  await client.sendMessage(sessionId, "I can’t sleep");
+  await client.request({ type: "end", session_id: sessionId }, "closed");
+  client.close();
+  const page = await fretless.openDevice(account);
+  await openSettingsPage(page, "Export my data");
+
+  expect(JSON.parse(await readSharedFile(page, "Export everything")).chats).toMatchObject([
+    { messages: [{ sender_role: "member", body: "I can’t sleep" }] },
+  ]);
 });

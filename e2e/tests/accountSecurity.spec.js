@@ -63,7 +63,7 @@ test("the offer on Home turns two-step on with a new code, long after the sign-i
     account.userId,
   ]);
 
-  await pressButton(page, /^Can anyone read your e-mail/);
+  await pressButton(page, /^Can others read your e-mail/);
   await pressButton(page, "Set it up");
   await fillField(page, "New password", PASSWORD);
   const code = await fretless.receiveCode(account.email, () => pressButton(page, "Continue"));

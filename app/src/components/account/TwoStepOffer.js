@@ -23,7 +23,7 @@ export function TwoStepOffer() {
       isCard
       icon={ShieldCheck}
       colour="mint"
-      title="Can anyone read your e-mail?"
+      title="Can others read your e-mail?"
       subtitle="Keep them out with two-step sign-in"
       trailing={null}
       onPress={() => navigation.navigate("TwoStep")}

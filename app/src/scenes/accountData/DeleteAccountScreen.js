@@ -4,17 +4,15 @@ import Smartphone from "lucide-react-native/icons/smartphone";
 import Trash from "lucide-react-native/icons/trash";
 import { useEffect, useState } from "react";
 
+import { LoadingScreen } from "../../components/account/LoadingScreen";
 import { OfflineNotice } from "../../components/account/OfflineNotice";
 import { Button } from "../../components/ui/Button";
-import { ErrorState } from "../../components/ui/EmptyState";
 import { ListGroup, ListRow } from "../../components/ui/ListRow";
 import { ErrorNotice, Notice } from "../../components/ui/Notice";
 import { Screen } from "../../components/ui/Screen";
 import { Section } from "../../components/ui/Section";
 import { ConfirmSheet } from "../../components/ui/Sheet";
-import { Skeleton } from "../../components/ui/Skeleton";
 import { useServices } from "../../context/ServicesContext";
-import { getErrorMessage } from "../../entities/errorMessages";
 import { formatTranscriptPolicy } from "../../entities/transcriptPolicy";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useServiceInfo } from "../../hooks/useServiceInfo";
@@ -33,17 +31,7 @@ export function DeleteAccountScreen({ navigation }) {
   }, [refresh]);
 
   // Deletion is offered only below the transcript policy.
-  if (!service) {
-    return (
-      <Screen title={TITLE}>
-        {error ? (
-          <ErrorState title="This page didn’t load" message={getErrorMessage(error)} onRetry={refresh} />
-        ) : (
-          <Skeleton />
-        )}
-      </Screen>
-    );
-  }
+  if (!service) return <LoadingScreen title={TITLE} error={error} onRetry={refresh} />;
 
   return (
     <Screen title={TITLE}>
@@ -61,7 +49,7 @@ export function DeleteAccountScreen({ navigation }) {
             icon={Smartphone}
             colour="slate"
             title="The copies on your devices"
-            subtitle="This phone is cleared now. Others are cleared when they next open Fretless online."
+            subtitle="This one is cleared at once. Others that are signed in are cleared when they next open Fretless online."
           />
         </ListGroup>
       </Section>

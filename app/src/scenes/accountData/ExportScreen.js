@@ -12,15 +12,17 @@ import { ListGroup, ListRow } from "../../components/ui/ListRow";
 import { ErrorNotice, Notice } from "../../components/ui/Notice";
 import { Screen } from "../../components/ui/Screen";
 import { useServices } from "../../context/ServicesContext";
+import { useAppLock } from "../../hooks/useAppLock";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 
 const AVATAR = { shape: "block", colour: "lime", eyes: "dots", mouth: "smile" };
 
 export function ExportScreen() {
   const { exporter } = useServices();
+  const { isLocked } = useAppLock();
   const abortController = useRef(null);
-  // The share sheet must not open after the member has left this screen or logged out.
-  useEffect(() => () => abortController.current?.abort(), []);
+  // The share sheet must not open over the app lock, or after the member has left this screen or logged out.
+  useEffect(() => () => abortController.current?.abort(), [isLocked]);
 
   const share = useAsyncAction(() => {
     abortController.current = new AbortController();
@@ -29,7 +31,7 @@ export function ExportScreen() {
 
   const footer = (
     <>
-      <ErrorNotice error={share.error} />
+      <ErrorNotice error={share.error?.code === "aborted" ? null : share.error} />
       <Button label="Export everything" icon={Share} isLoading={share.isPending} onPress={share.run} />
     </>
   );

@@ -1,13 +1,14 @@
 import Share from "lucide-react-native/icons/share";
 import { useState } from "react";
 
+import { LoadingScreen } from "../../components/account/LoadingScreen";
 import { Button } from "../../components/ui/Button";
+import { DraftNotice } from "../../components/ui/DraftNotice";
 import { Intro } from "../../components/ui/Intro";
 import { ListGroup } from "../../components/ui/ListRow";
 import { ErrorNotice } from "../../components/ui/Notice";
 import { Screen } from "../../components/ui/Screen";
 import { SegmentedControl } from "../../components/ui/SegmentedControl";
-import { Skeleton } from "../../components/ui/Skeleton";
 import { TextField } from "../../components/ui/TextField";
 import { showToast } from "../../components/ui/Toast";
 import { ToggleRow } from "../../components/ui/Toggle";
@@ -40,8 +41,8 @@ const PERIOD_OPTIONS = [30, 90].map((value) => ({ value, label: `Last ${value} d
 function listSwitches({ identity, emotions, strategies }) {
   return [
     { name: "hasMood", title: "Mood chart", subtitle: "Scores only, without your notes" },
-    { name: "hasEmotions", title: "Feelings I picked most", subtitle: emotions.map(({ word }) => word).join(", ") },
-    { name: "hasStrategies", title: "What has helped", subtitle: strategies.map(({ title }) => title).join(", ") },
+    { name: "hasEmotions", title: "Feelings I picked most", subtitle: emotions.map(({ word }) => word).join(" · ") },
+    { name: "hasStrategies", title: "What has helped", subtitle: strategies.map(({ title }) => title).join(" · ") },
     { name: "hasIdentity", title: "Nickname and age", subtitle: identity },
   ].filter(({ subtitle }) => subtitle);
 }
@@ -74,6 +75,7 @@ function SummaryForm() {
   );
   return (
     <Screen title="Summary" footer={footer}>
+      <DraftNotice draft={draft} />
       <Intro
         avatar={AVATAR}
         title="Hard to say out loud?"
@@ -95,7 +97,7 @@ function SummaryForm() {
         hint="Optional. It goes at the top of the page."
         multiline
         value={choices.note}
-        onChangeText={(note) => draft.setValue({ note })}
+        onChangeText={(note) => (note ? draft.setValue({ note }) : draft.clearDraft())}
         lengthLimit={MAX_SUMMARY_NOTE_LENGTH}
         error={noteError}
       />
@@ -122,10 +124,5 @@ function SummaryForm() {
 export function SummaryScreen() {
   const profile = useProfile();
   const areTablesLoaded = useAreTablesLoaded("mood_entries", "worry_ratings", "goal_checks", "strategy_ratings");
-  if (profile && areTablesLoaded) return <SummaryForm />;
-  return (
-    <Screen title="Summary">
-      <Skeleton />
-    </Screen>
-  );
+  return profile && areTablesLoaded ? <SummaryForm /> : <LoadingScreen title="Summary" />;
 }

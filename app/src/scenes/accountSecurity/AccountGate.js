@@ -1,11 +1,8 @@
 import { useEffect } from "react";
 import { useStore } from "zustand";
 
-import { ErrorState } from "../../components/ui/EmptyState";
-import { Screen } from "../../components/ui/Screen";
-import { Skeleton } from "../../components/ui/Skeleton";
+import { LoadingScreen } from "../../components/account/LoadingScreen";
 import { useServices } from "../../context/ServicesContext";
-import { getErrorMessage } from "../../entities/errorMessages";
 import { useAccount } from "../../hooks/useAccount";
 
 /**
@@ -21,13 +18,5 @@ export function AccountGate({ title, needsDevices = false, children }) {
   }, [refresh]);
 
   if (account && (devices || !needsDevices)) return children({ account, devices, error });
-  return (
-    <Screen title={title}>
-      {error ? (
-        <ErrorState title="This page didn’t load" message={getErrorMessage(error)} onRetry={refresh} />
-      ) : (
-        <Skeleton />
-      )}
-    </Screen>
-  );
+  return <LoadingScreen title={title} error={error} onRetry={refresh} />;
 }

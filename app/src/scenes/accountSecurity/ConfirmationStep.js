@@ -70,7 +70,11 @@ export function ConfirmationStep({ title, submitLabel, account, newEmail, isCode
 
   return (
     <Screen title={title} onBack={onBack} footer={<SubmitFooter label={submitLabel} action={footerAction} />}>
-      <Intro avatar={AVATAR} title="Show that it’s you" message="So that picking up your phone isn’t enough." />
+      <Intro
+        avatar={AVATAR}
+        title="Show that it’s you"
+        message="This stops someone else making the change. Codes work for 10 minutes."
+      />
       {fieldNames.map((name) => {
         const Input = INPUTS[name];
         return (

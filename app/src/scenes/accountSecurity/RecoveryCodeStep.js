@@ -38,7 +38,7 @@ export function RecoveryCodeStep({ recoveryCode }) {
           accessible
           role="img"
           aria-label={`Recovery code: ${[...recoveryCode].join(" ")}`}
-          className="flex-row flex-wrap justify-center gap-2"
+          className="max-w-[300px] flex-row flex-wrap justify-center gap-2"
         >
           {recoveryCode.split("-").map((group, index) => (
             <View key={index} className="rounded-tile bg-card px-3 py-2">
@@ -69,13 +69,13 @@ export function RecoveryCodeStep({ recoveryCode }) {
           icon={CameraOff}
           colour="rose"
           title="Don’t e-mail it or screenshot it"
-          subtitle="Anyone who has this code and your e-mail can sign in as you."
+          subtitle="Anyone who has this code and your inbox can sign in as you."
         />
       </ListGroup>
       <ConfirmSheet
         isOpen={isConfirmingLeave}
         title="Have you written it down?"
-        message="We can’t show this code again. You can get a new one for as long as you have your password and e-mail."
+        message="We can’t show this code again. With your password and inbox, you can get a new one."
         confirmLabel="Leave"
         cancelLabel="Show the code"
         onConfirm={leaveScreen}

@@ -1,6 +1,6 @@
 import KeyRound from "lucide-react-native/icons/key-round";
-import LifeBuoy from "lucide-react-native/icons/life-buoy";
 import Mail from "lucide-react-native/icons/mail";
+import Ticket from "lucide-react-native/icons/ticket";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 
 import { OfflineNotice } from "../../components/account/OfflineNotice";
@@ -17,7 +17,7 @@ import { AccountGate } from "./AccountGate";
 import { ConfirmationStep } from "./ConfirmationStep";
 import { useConfirmedChange } from "./useConfirmedChange";
 
-const TITLE = "Two-step sign-in";
+const TITLE = "Two-step";
 
 const OFF_INTRO = {
   avatar: { shape: "block", colour: "sky", eyes: "wide", mouth: "flat" },
@@ -56,7 +56,7 @@ function TwoStepOverview({ account, navigation }) {
         <ListGroup>
           <ListRow icon={Mail} colour="apricot" title="A code we e-mail you" />
           <ListRow icon={KeyRound} colour="sun" title="A password only you know" />
-          <ListRow icon={LifeBuoy} colour="mint" title="A recovery code" subtitle="A spare, in case you lose one" />
+          <ListRow icon={Ticket} colour="mint" title="A recovery code" subtitle="A spare that you keep on paper" />
         </ListGroup>
       </Section>
       <Notice

@@ -16,7 +16,7 @@ import { splitProofError } from "./proofErrors";
 import { RecoveryCodeStep } from "./RecoveryCodeStep";
 import { useConfirmedChange } from "./useConfirmedChange";
 
-const TITLE = "Two-step sign-in";
+const TITLE = "Two-step";
 const AVATAR = { shape: "horned", colour: "sun", eyes: "dots", mouth: "smile" };
 
 /** Turns two-step sign-in on, setting a first password on the way, or replaces the recovery code. */

@@ -27,7 +27,7 @@ export function listPrivacyTopics(service) {
       title: "Who can see it",
       paragraphs: [
         "Counsellors can’t open your worries, moods, journal or safety plan. Other people who use Fretless can’t see you at all.",
-        "What you write is encrypted on our server. Scores, dates and feelings you pick from a list aren’t. The people who run the server hold the key, so it isn’t end-to-end encrypted.",
+        "What you write is encrypted on our server. Your e-mail, nickname, scores, dates and picked feelings aren’t. The people who run the server hold the key, so it isn’t end-to-end encrypted.",
       ],
     },
     {

@@ -21,6 +21,20 @@ describe("export", () => {
     expect(platform.sharing.sharedFiles).toEqual([]);
   });
 
+  it("cancels the request when the member leaves the screen", async () => {
+    const server = createAccountServer();
+    const exportRequests = [];
+    function fetch(request) {
+      if (!request.url.endsWith("/export")) return server.fetch(request);
+      exportRequests.push(request);
+      return new Promise((_resolve, reject) => request.signal.addEventListener("abort", () => reject(new Error())));
+    }
+    await openSettings("Export my data", { server, fetch });
+    await pressButton("Export everything");
+    await pressButton("Back");
+    await waitFor(() => expect(exportRequests[0].signal.aborted).toBe(true));
+  });
+
   it("says that it needs a connection", async () => {
     const { platform } = await openExport();
     await act(async () => platform.network.setOnline(false));

@@ -103,6 +103,6 @@ describe("two-step sign-in", () => {
     await pressButton("Hide this tip");
     screen.unmount();
     await renderApp(await device.restart());
-    expect(screen.queryByText("Can anyone read your e-mail?")).toBeNull();
+    expect(screen.queryByText("Can others read your e-mail?")).toBeNull();
   });
 });
