@@ -17,3 +17,13 @@ export async function typeInto(label, text) {
   const input = await screen.findByLabelText(label);
   await act(async () => fireEvent.changeText(input, text));
 }
+
+/** Moves a slider of at most 20 steps to `value` with a screen reader's adjust gesture. */
+export async function setSlider(label, value) {
+  const slider = await screen.findByLabelText(label);
+  const distance = value - slider.props["aria-valuenow"];
+  const nativeEvent = { actionName: distance > 0 ? "increment" : "decrement" };
+  for (let stepCount = 0; stepCount < Math.abs(distance); stepCount += 1) {
+    await act(async () => fireEvent(slider, "accessibilityAction", { nativeEvent }));
+  }
+}

@@ -1,12 +1,11 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
-import { pressButton, pressControl, typeInto } from "../../../../../dev/testing/interactions";
+import { pressButton, pressControl, setSlider, typeInto } from "../../../../../dev/testing/interactions";
 import { openActivity } from "../../../../../dev/testing/openActivity";
 import { launchSignedInDevice } from "../../../../../dev/testing/testDevice";
 import { getEntries, relaunchJournal } from "./renderJournal";
 
 const openThoughtCheck = async () => openActivity(await launchSignedInDevice(), "Check a thought");
-const setSlider = (label, value) => fireEvent(screen.getByLabelText(label), "valueChange", value);
 
 async function answerStep(question, text) {
   await typeInto(question, text);
@@ -15,14 +14,14 @@ async function answerStep(question, text) {
 
 it("saves the answers as one journal entry", async () => {
   const device = await openThoughtCheck();
-  setSlider("How true does it feel?", 9);
+  await setSlider("How true does it feel?", 9);
   await answerStep("What’s the thought?", "I’ll fail");
   await answerStep("What backs it up?", "One bad mock");
   await answerStep("What doesn’t fit?", "I passed the rest");
   await pressControl("checkbox", /^Fortune telling/);
   await pressButton("Next");
   await typeInto("What’s a fairer way to say it?", "It might be hard");
-  setSlider("How true does the first thought feel now?", 0);
+  await setSlider("How true does the first thought feel now?", 0);
 
   await pressButton("Save to my journal");
 

@@ -44,7 +44,7 @@ test("seeks when the thumb is released", async () => {
   const { media } = await playItem(podcast);
   const slider = screen.getByLabelText("Position");
   fireEvent(slider, "slidingStart", 0);
-  fireEvent(slider, "valueChange", 30);
+  fireEvent(slider, "change", 30);
   expect(media.getStatus().positionSeconds).toBe(0);
 
   await act(async () => fireEvent(slider, "slidingComplete", 30));

@@ -1,6 +1,6 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
-import { pressButton, pressControl, typeInto } from "../../../../../dev/testing/interactions";
+import { pressButton, pressControl, setSlider, typeInto } from "../../../../../dev/testing/interactions";
 import { renderApp } from "../../../../../dev/testing/renderApp";
 import { createWorryFields, launchSignedInDevice } from "../../../../../dev/testing/testDevice";
 
@@ -69,7 +69,7 @@ describe("the detail screen", () => {
   it("adds a quick rating to the history", async () => {
     await openStoredWorry({ intensity: 7 });
     await pressButton("Rate it now");
-    fireEvent(await screen.findByLabelText("How big does it feel now?"), "valueChange", 4);
+    await setSlider("How big does it feel now?", 4);
     await pressButton("Save rating");
     expect(await screen.findByLabelText("How big it’s felt, out of 10: 7, then 4")).toBeOnTheScreen();
   });
