@@ -3,6 +3,9 @@ import { useReducedMotion } from "react-native-reanimated";
 
 import { CALMING_SCREENS } from "./calmingScreens";
 
+// The default of 50 pt would take drags from sliders and horizontal lists, which start at the gutter.
+const BACK_SWIPE_EDGE_WIDTH = 24;
+
 const Stack = createStackNavigator();
 
 /** A stack of `screens`, an object of components by route name, and the calming screens. It opens on the first. */
@@ -11,6 +14,7 @@ export function AppStack({ screens }) {
   const screenOptions = {
     ...TransitionPresets.SlideFromRightIOS,
     headerShown: false,
+    gestureResponseDistance: BACK_SWIPE_EDGE_WIDTH,
     cardStyle: { flex: 1 },
     ...(isMotionReduced && { animation: "none" }),
   };

@@ -22,7 +22,7 @@ export function LockGate({ lockedContent, children }) {
 
   return (
     <>
-      <View aria-hidden={isLocked} style={{ flex: 1, display: isLocked ? "none" : "flex" }}>
+      <View aria-hidden={isLocked} collapsable={false} style={{ flex: 1, display: isLocked ? "none" : "flex" }}>
         {hasUnlocked && children}
       </View>
       {isLocked && lockedContent}

@@ -18,7 +18,7 @@ function TabButton({ name, icon, badgeLabel, isSelected, onPress }) {
       label={badgeLabel ? `${name}, ${badgeLabel}` : name}
       aria-selected={isSelected}
       onPress={onPress}
-      className={`flex-auto items-center gap-0.5 rounded-panel py-1.5 ${isSelected ? "bg-activeTab" : "bg-transparent"}`}
+      className={`shrink grow items-center gap-0.5 rounded-panel py-1.5 ${isSelected ? "bg-activeTab" : "bg-transparent"}`}
     >
       <View>
         <Icon icon={icon} tone={tone} />

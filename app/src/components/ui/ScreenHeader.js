@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { HelpPill } from "../support/HelpPill";
 import { IconButton } from "./Button";
 import { Heading } from "./Text";
+import { useBackOverride } from "./useBackOverride";
 
 /** Below this screen width, in units of the text size, a title such as "Mindfulness" would break within the word. */
 const COMPACT_WIDTH = 360;
@@ -14,7 +15,8 @@ const COMPACT_WIDTH = 360;
  * The header row of every screen that is not a tab: Back, the title and "Need help now".
  *
  * @param {object} props
- * @param {(() => void) | null} [props.onBack] defaults to going back; null hides the button
+ * @param {(() => void) | null} [props.onBack] returns to the previous step of the screen, for Android's Back button
+ *   too; without it Back leaves the screen, and null hides the button
  * @param {boolean} [props.isTransparent] for a screen that paints its own dark background
  */
 export function ScreenHeader({ title, onBack, backIcon = ArrowLeft, backLabel = "Back", isTransparent = false }) {
@@ -23,6 +25,7 @@ export function ScreenHeader({ title, onBack, backIcon = ArrowLeft, backLabel = 
   const { width, fontScale } = useWindowDimensions();
   const isCompact = width / fontScale < COMPACT_WIDTH;
   const hasBackButton = onBack === undefined ? navigation.canGoBack() : onBack !== null;
+  useBackOverride(onBack);
   return (
     <View
       className={`flex-row items-center gap-2.5 px-4 pb-3 ${isTransparent ? "" : "bg-header"}`}
@@ -42,7 +45,7 @@ export function ScreenHeader({ title, onBack, backIcon = ArrowLeft, backLabel = 
             tone="onHeader"
             numberOfLines={2}
             maxFontSizeMultiplier={1.2}
-            style={[{ lineHeight: 22 }, isCompact && { fontSize: 17 }]}
+            style={[{ lineHeight: 24 }, isCompact && { fontSize: 17 }]}
           >
             {title}
           </Heading>

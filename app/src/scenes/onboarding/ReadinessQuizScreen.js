@@ -23,8 +23,7 @@ export function ReadinessQuizScreen({ navigation }) {
   });
 
   if (quiz.isOnQuestion) {
-    const goBack = quiz.stepIndex === 0 ? () => navigation.goBack() : quiz.goToPreviousStep;
-    return <QuestionStep {...quiz.questionProps} onBack={goBack} />;
+    return <QuestionStep {...quiz.questionProps} onBack={quiz.stepIndex > 0 ? quiz.goToPreviousStep : undefined} />;
   }
   return (
     <Screen
