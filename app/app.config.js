@@ -50,9 +50,13 @@ module.exports = function createConfig() {
     version,
     scheme: "fretless",
     platforms: ["ios", "android"],
+    // No screen is laid out for a phone's landscape height or side insets. An iPad still rotates.
+    orientation: "portrait",
     userInterfaceStyle: "automatic",
     icon: "./assets/icons/icon.png",
     primaryColor: BRAND_COLOUR,
+    // The root view is visible between the splash screen and the first render.
+    backgroundColor: BRAND_COLOUR,
     updates: { enabled: false },
     ios: {
       bundleIdentifier: APPLICATION_ID,
