@@ -9,14 +9,17 @@ import {
   withTiming,
 } from "react-native-reanimated";
 
+import { useIsRouteFocused } from "../../hooks/useIsRouteFocused";
+
 const BLINK_DURATION_MS = 140;
 const MIN_BLINK_INTERVAL_MS = 2800;
 const SWAY_DURATION_MS = 4800;
 const SWAY_DEGREES = 1.8;
 
-/** The blink and sway of an avatar. Both stay still under reduced motion. */
+/** The blink and sway of an avatar. Both stay still under reduced motion, and on a hidden tab or covered screen. */
 export function useIdleMotion(isEnabled) {
-  const isMoving = !useReducedMotion() && isEnabled;
+  const isFocused = useIsRouteFocused();
+  const isMoving = !useReducedMotion() && isEnabled && isFocused;
   const [isBlinking, setIsBlinking] = useState(false);
   const phase = useSharedValue(0);
 

@@ -1,5 +1,7 @@
 import { View } from "react-native";
 
+import { useIsScreenVisible } from "../../hooks/chat";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { Icon } from "../ui/Icon";
 import { ContentColumn } from "../ui/ScreenBody";
 import { Text } from "../ui/Text";
@@ -24,10 +26,11 @@ export function StatusLabel({ kind, label }) {
 
 /** The line below a conversation's header. `children` are `StripAction`s. */
 export function StatusStrip({ status, children }) {
+  useAnnouncement(useIsScreenVisible() && status.label, { isSilentOnMount: true });
   return (
     <View className="border-b border-border">
       <ContentColumn className="min-h-12 flex-row items-center gap-3">
-        <View aria-live="polite" className="flex-1 py-1">
+        <View className="flex-1 py-1">
           <StatusLabel {...status} />
         </View>
         {children}

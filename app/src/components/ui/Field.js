@@ -1,9 +1,11 @@
 import { View } from "react-native";
 
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { Text } from "./Text";
 
 /** A form control with its visible label, and its error or hint below. `valueText` is shown opposite the label. */
 export function Field({ label, valueText, hint, error, children }) {
+  useAnnouncement(error);
   return (
     <View className="gap-1.5">
       {label ? (

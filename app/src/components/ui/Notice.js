@@ -2,6 +2,7 @@ import CircleAlert from "lucide-react-native/icons/circle-alert";
 import { View } from "react-native";
 
 import { getErrorMessage } from "../../entities/errorMessages";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 
@@ -41,7 +42,9 @@ export function Notice({ kind = "info", icon, title, message, children }) {
 
 /** Renders nothing without an `error`. */
 export function ErrorNotice({ error }) {
-  return error ? <Notice kind="error" icon={CircleAlert} message={getErrorMessage(error)} /> : null;
+  const message = error ? getErrorMessage(error) : null;
+  useAnnouncement(message);
+  return message && <Notice kind="error" icon={CircleAlert} message={message} />;
 }
 
 /** A small status pill that is not a control. */

@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useTheme } from "../../context/ThemeContext";
 import { useAndroidBack } from "../../hooks/useAndroidBack";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { GUTTER, MAX_CONTENT_WIDTH } from "../../styles/tokens";
 import { Button, IconButton } from "./Button";
 import { useSheetRegistration } from "./SheetHost";
@@ -22,11 +23,20 @@ function SheetLayer({ title, label = title, onClose, children }) {
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   useSheetRegistration();
+  useAnnouncement(label);
   useAndroidBack(() => onClose?.());
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
-    <View role="dialog" aria-modal aria-label={label} onAccessibilityEscape={onClose} className="absolute inset-0">
+    // A flattened view would not receive VoiceOver's escape gesture.
+    <View
+      role="dialog"
+      collapsable={false}
+      aria-modal
+      aria-label={label}
+      onAccessibilityEscape={onClose}
+      className="absolute inset-0"
+    >
       <Animated.View entering={FadeIn.duration(180)} style={StyleSheet.absoluteFill}>
         <Pressable
           testID="sheet-backdrop"

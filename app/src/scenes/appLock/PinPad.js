@@ -8,6 +8,7 @@ import { Heading, Text } from "../../components/ui/Text";
 import { Touchable } from "../../components/ui/Touchable";
 import { useServices } from "../../context/ServicesContext";
 import { PIN_LENGTH } from "../../entities/appLock";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useIsShortWindow } from "../../hooks/useIsShortWindow";
 
 const DIGIT_ROWS = ["123", "456", "789"];
@@ -43,6 +44,7 @@ export function PinPad({ illustration, title, message, error, isDisabled = false
   const [pin, setPin] = useState("");
   const isShort = useIsShortWindow();
   const keySize = isShort ? 54 : 72;
+  useAnnouncement(error ?? title);
 
   async function addDigit(digit) {
     if (pin.length === PIN_LENGTH) return;

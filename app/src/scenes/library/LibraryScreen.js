@@ -10,6 +10,7 @@ import { Heading, Text } from "../../components/ui/Text";
 import { formatCount } from "../../entities/formatting";
 import { createSearchIndex, searchItems } from "../../entities/librarySearch";
 import { findRiskCategory } from "../../entities/riskWords";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useSyncStatus } from "../../hooks/useSyncStatus";
 import { createItemList } from "./ItemRow";
 import { LoadFailure } from "./LoadFailure";
@@ -22,6 +23,7 @@ import { useLibraryItems } from "./useLibrary";
 const NO_RESULTS_AVATAR = { shape: "ghost", colour: "lilac", eyes: "wide", mouth: "flat" };
 
 function ResultSummary({ resultCount, hasRiskPhrase, onClear }) {
+  useAnnouncement(formatCount(resultCount, "result"));
   if (resultCount === 0) {
     if (hasRiskPhrase) return null;
     return (
@@ -35,7 +37,7 @@ function ResultSummary({ resultCount, hasRiskPhrase, onClear }) {
     );
   }
   return (
-    <Text variant="captionStrong" tone="muted" aria-live="polite" className="-mb-1.5">
+    <Text variant="captionStrong" tone="muted" className="-mb-1.5">
       {formatCount(resultCount, "result")}
     </Text>
   );

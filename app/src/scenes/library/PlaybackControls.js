@@ -11,6 +11,7 @@ import { Slider } from "../../components/ui/Slider";
 import { Text } from "../../components/ui/Text";
 import { Touchable } from "../../components/ui/Touchable";
 import { formatTimer } from "../../entities/formatting";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 
 const SKIP_SECONDS = 10;
 
@@ -28,12 +29,13 @@ function SkipButton({ icon, ...touchableProps }) {
 /** A seek bar with skip and play buttons. `children` is one more control, at the end of the row. */
 export function PlaybackControls({ playback, expectedDurationSeconds, children }) {
   const { isPlaying, isBuffering } = playback.status;
+  useAnnouncement(isBuffering && "Loading", { isSilentOnMount: true });
   // While the thumb is held it follows the finger instead of the player.
   const [draggedSeconds, setDraggedSeconds] = useState(null);
   const durationSeconds = playback.status.durationSeconds || expectedDurationSeconds;
   const positionSeconds = Math.min(draggedSeconds ?? playback.status.positionSeconds, durationSeconds);
 
-  // A screen reader changes the value without a drag.
+  // A tap or a screen reader changes the value without a drag.
   const changePosition = (seconds) => (draggedSeconds === null ? playback.seek(seconds) : setDraggedSeconds(seconds));
 
   function finishDrag(seconds) {
@@ -57,7 +59,7 @@ export function PlaybackControls({ playback, expectedDurationSeconds, children }
         <Text variant="caption" tone="muted">
           {formatTimer(positionSeconds)}
         </Text>
-        <Text variant="captionStrong" tone="muted" aria-live="polite">
+        <Text variant="captionStrong" tone="muted">
           {isBuffering ? "Loading…" : ""}
         </Text>
         <Text variant="caption" tone="muted">

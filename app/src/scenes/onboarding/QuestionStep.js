@@ -6,11 +6,13 @@ import { ProgressBar } from "../../components/ui/ProgressBar";
 import { Screen } from "../../components/ui/Screen";
 import { Heading, Text } from "../../components/ui/Text";
 import { READINESS_ANSWERS, READINESS_STATEMENTS } from "../../entities/stages";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 
 /** One question of the readiness quiz. `answer` is null until one is chosen. */
 export function QuestionStep({ questionIndex, answer, onAnswer, onNext, onBack }) {
   const statement = READINESS_STATEMENTS[questionIndex];
   const positionText = `Question ${questionIndex + 1} of ${READINESS_STATEMENTS.length}`;
+  useAnnouncement(statement);
   return (
     <Screen
       title="About you"
@@ -23,7 +25,7 @@ export function QuestionStep({ questionIndex, answer, onAnswer, onNext, onBack }
         </Text>
         <ProgressBar label={positionText} fraction={(questionIndex + 1) / READINESS_STATEMENTS.length} />
       </View>
-      <Heading variant="title" aria-live="polite" className="min-h-24 pt-2">
+      <Heading variant="title" className="min-h-24 pt-2">
         {statement}
       </Heading>
       <OptionList label={statement} options={READINESS_ANSWERS} value={answer} onChange={onAnswer} />

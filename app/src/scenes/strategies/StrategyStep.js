@@ -6,6 +6,7 @@ import { Button } from "../../components/ui/Button";
 import { Screen } from "../../components/ui/Screen";
 import { StepProgress } from "../../components/ui/StepProgress";
 import { Text } from "../../components/ui/Text";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { getTint, typeStyles } from "../../styles/tokens";
 import { StepTimer } from "./StepTimer";
 
@@ -13,6 +14,7 @@ export function StrategyStep({ strategy, stepIndex, onNext, onBack }) {
   const { colour } = getStrategyTile(strategy);
   const { text, duration_s: durationSeconds } = strategy.steps[stepIndex];
   const stepCount = strategy.steps.length;
+  useAnnouncement(text);
   return (
     <Screen
       title="Try this"
@@ -31,7 +33,6 @@ export function StrategyStep({ strategy, stepIndex, onNext, onBack }) {
         />
         <Text
           variant="cardTitle"
-          aria-live="polite"
           className="text-center"
           style={{ fontSize: 22, lineHeight: typeStyles.title.lineHeight }}
         >
