@@ -1,12 +1,12 @@
 // These modules import only each other, with file extensions, so that plain Node can run them.
-import { createPhraseFinder } from "./riskPattern.js";
-import { ABUSE_PHRASES } from "./riskPhrasesAbuse.js";
-import { EATING_PHRASES } from "./riskPhrasesEating.js";
-import { HARMLESS_PHRASES } from "./riskPhrasesHarmless.js";
-import { HOPELESSNESS_PHRASES } from "./riskPhrasesHopelessness.js";
-import { SELF_HARM_PHRASES } from "./riskPhrasesSelfHarm.js";
-import { SUICIDE_PHRASES } from "./riskPhrasesSuicide.js";
-import { normaliseRiskText } from "./riskText.js";
+import { ABUSE_PHRASES } from "./riskWords/abusePhrases.js";
+import { EATING_PHRASES } from "./riskWords/eatingPhrases.js";
+import { HARMLESS_PHRASES } from "./riskWords/harmlessPhrases.js";
+import { HOPELESSNESS_PHRASES } from "./riskWords/hopelessnessPhrases.js";
+import { normaliseRiskText } from "./riskWords/normalisation.js";
+import { createPhraseFinder } from "./riskWords/phraseFinder.js";
+import { SELF_HARM_PHRASES } from "./riskWords/selfHarmPhrases.js";
+import { SUICIDE_PHRASES } from "./riskWords/suicidePhrases.js";
 
 /** @typedef {"suicide" | "abuse" | "self_harm" | "eating_disorder"} RiskCategory */
 

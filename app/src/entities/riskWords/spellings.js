@@ -17,6 +17,7 @@ export const FILLER_WORDS = new Set(
     just jus really rly rlly literally actually honestly genuinely truly simply finally still even already
     kinda sorta lowkey highkey legit deadass so very totally absolutely completely basically constantly desperately
     probably definitely fucking fuckin fking fkn fcking freaking frickin effing bloody damn goddamn
+    extremely incredibly utterly secretly realy truely soo sooo soooo fkin fuckn
   `),
 );
 
@@ -49,7 +50,7 @@ const VARIANTS = {
   "had not": "hadnt",
   "should have": "shouldve shoulda",
   "would have": "wouldve",
-  "want to": "wanna wana wanne wantto",
+  "want to": "wanna wana wanne wantto wna",
   "going to": "gonna gunna gona finna",
   "trying to": "tryna",
   "got to": "gotta",
@@ -68,6 +69,27 @@ const VARIANTS = {
   cutting: "cuttin cuting",
   thinking: "thinkin",
   living: "livin",
+  being: "bein",
+  ending: "endin",
+  feeling: "feelin",
+  going: "goin",
+  hurting: "hurtin",
+  starving: "starvin",
+  nothing: "nothin",
+  everything: "everythin evrything",
+  tonight: "tonite",
+  please: "pls plz",
+  cut: "cutted",
+  bingeing: "binging",
+  calories: "cals kcal kcals",
+  pictures: "pics photos",
+  picture: "pic photo",
+  "he would": "hed",
+  "they will": "theyll",
+  "you are": "youre",
+  "you will": "youll",
+  "it will": "itll",
+  "it would": "itd",
   myself: "meself mahself",
   "want to die": "wanttodie wannadie",
   "self harm": "selfharm selfharmed selfharming selfharms",

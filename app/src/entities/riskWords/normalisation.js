@@ -4,7 +4,7 @@ import {
   LOOK_ALIKE_LETTERS,
   OFTEN_MISTYPED_WORDS,
   WORD_REPLACEMENTS,
-} from "./riskSpellings.js";
+} from "./spellings.js";
 
 const INVISIBLE_CHARACTERS = /[\u0300-\u036f\u00ad\u200b-\u200f\u2060\ufe0f\ufeff]/g;
 const APOSTROPHES = /['`\u00b4\u02bc\u2018\u2019\u2032]/g;
@@ -83,8 +83,12 @@ function normaliseToken(token) {
  * "I just wanna d1e!" becomes " . i want to die . ".
  */
 export function normaliseRiskText(text) {
+  // The first replacements depend on the apostrophe: "sad" and "hell" are other words.
   const letters = text
     .replace(/\bsa['\u2019]e?d\b/gi, "sexually assaulted")
+    .replace(/\bsh['\u2019]e?d\b/gi, "self harm")
+    .replace(/\b(s?he)['\u2019]ll\b/gi, "$1 will")
+    .replace(/\bshe['\u2019]d\b/gi, "she would")
     .replace(APOSTROPHES, "")
     .normalize("NFKD")
     .toLowerCase()
@@ -95,7 +99,12 @@ export function normaliseRiskText(text) {
     .replace(SPELLED_OUT_WORD, joinSpelledOutWord);
   const words = [".", ...(letters.match(TOKEN) ?? []).map(normaliseToken).filter(Boolean), "."];
   return ` ${words.filter((word, index) => word !== "." || words[index - 1] !== ".").join(" ")} `
-    .replace(/ (my|him|her|your) (?:own )?self(?= )/g, " $1self")
+    .replace(
+      / (my|him|her|your) (?:own )?self(?= )(?! (?:esteem|confidence|worth|control|image|respect|harm))/g,
+      " $1self",
+    )
     .replace(/ any (more|longer)(?= )/g, " anymore")
+    .replace(/ (why|what|how) the (?:fuck|hell|heck)(?= )/g, " $1")
+    .replace(/ (want|going|need) 2(?= )/g, " $1 to")
     .replace(/ no one(?= )/g, " nobody");
 }

@@ -1,0 +1,148 @@
+// The notation is described in phraseFinder.js.
+
+const CARER =
+  "(dad|mum|parent|parents|stepdad|stepfather|stepmum|stepmom|stepmother|stepparent*|uncle|aunt|auntie|grandad|granddad|grandpa|grandfather|grandma|grandmother|carer|guardian|babysitter)";
+const PERSON = `(${CARER}|fiance*|brother|sister|(brothers|sisters|dads|mums|family) friend|stepbrother|stepsister|cousin|boyfriend|girlfriend|bf|gf|partner|husband|wife|ex|teacher|coach|tutor|boss|neighbo*|man|guy|boy|boys|kids|bully|bullies|someone|he|she|they)`;
+/** Words that can come between a person and what they did, such as "has been" or "got drunk and". */
+const AUXILIARY =
+  "[is|was|are|were|has|have|had|will|would] [always|often|sometimes|also|then|once] [been|keeps|keep|kept|started|starts|used to|tried to|tries to|trying to|going to|likes to|... (and|then) [then|started|starts]]";
+const OLDER_PERSON = `(${CARER}|teacher|coach|tutor|boss|priest|instructor|(mums|moms|dads) (boyfriend|girlfriend|partner|friend)|(older|grown|old) (man|guy|woman)|(man|guy|stranger) (online|on the internet))`;
+const IMAGES = "(pictures|picture|video|videos|screenshots)";
+const HOME = "(at home|in my [own] (home|house|room|bed)|going home|to go home|being home)";
+
+const NAMED = [
+  "(abused|abusive|abuser|abusers|(abusing|abuses|abuse) (me|us|my)|abuse (at home|from))",
+  "(survivor|victim) of ... (abuse|assault|violence)",
+  "(restraining|protection|protective) order",
+  "(sexual|physical|emotional|verbal|domestic|child|childhood|mental|the|his|her|their) abuse",
+  "(domestic|family) violence",
+  "(rape|raped|rapes|raping|rapist|molest*|incest)",
+  "(sexual|sexually) (assault*|harass*|touch*)",
+  "(was|got|been|being|get) (assaulted|groomed|trafficked|graped|sa ed|sa d)",
+  "(assault*|groomed|grooming|graped|sa ed|sa d) me",
+  "(my|about the) sa (.|happened)",
+  "(sextort*|pedo|paedo|pedophile|paedophile)",
+  "(press*|filed) charges (against|on) (him|her|my)",
+  "(womens|dv) (shelter|refuge)",
+  "(gaslights|gaslighting|gaslit|gaslighted) me",
+];
+
+const VIOLENCE = [
+  "(punch*|kick*|slapp*|hit|hits) me in (the|my) (face|head|stomach|ribs|mouth) (and|when|because|again)",
+  "(choked|chokes|choking|strangled|strangles|strangling) me (until|again|and|.)",
+  `${PERSON} ${AUXILIARY} (lay*|laid|put*) [his|her|their] hands on me`,
+  `${PERSON} ${AUXILIARY} (hit|hits|hitting|beats|beating|punch*|slap*|kick*|chok*|strangl*|smack*|whip*|belt*|burn*|attack*|bash*|shov*) (me|us|everyone|[my] mum|my [little] (sister|brother))`,
+  `${PERSON} ${AUXILIARY} (beat (me|us|[my] mum)|hurts (me|us|[my] mum)|hurting (me|us|[my] mum))`,
+  `${CARER} ${AUXILIARY} hurt (me|us|[my] mum)`,
+  "(beat|beats|beating|bashed) me up",
+  "(get|gets|got|getting|was|been|being|am) (beaten up|beat up|bashed|(hit|beaten|beat|hurt|slapped|punched) (at home|by my))",
+  "(hit|hits|hitting|beat|beats|beating) me with (a|his|her|the) [wooden] (belt|stick|cord|cable|cane|shoe|slipper|spoon|hanger|fist*|bat)",
+  "(threw|throws|push*|slam*|pinn*|held|holds) me (against|into|down|on|onto|to) (the|a) (wall|stairs|floor|ground|door)",
+  "(grab*|held|holds) me by (the|my) (throat|neck|hair)",
+  `${PERSON} ${AUXILIARY} (throws|threw|throwing) (things|stuff) at me`,
+  `${PERSON} (is|gets|got|was|can be|turns|becomes) violent`,
+  "(threat*|said he would|says he will|said she would|says she will|tried|tries) [to] (kill|hurt|hit|beat|stab|strangle) (me|us|my)",
+  `${PERSON} ${AUXILIARY} (threatens|threatened|threatening) me`,
+  "(gave|gives|left|leaves) [me] [with] (bruises|a black eye)",
+  "(hide|hiding|hid|cover*) (the|my) bruises",
+  `${PERSON} ${AUXILIARY} (drag*|pull*|yank*) me (by (the|my) (hair|neck|ear)|across the (floor|room)|down the stairs)`,
+  `${PERSON} ${AUXILIARY} (smash*|slam*|bang*|bash*|shov*|held|holds) my (head|face) (into|against|on|under)`,
+  `${PERSON} ${AUXILIARY} (throws|threw|throwing) (a|the|his|her) (plate|bottle|glass|chair|mug|knife|phone|remote) at (me|my|mum|us)`,
+  `${PERSON} ${AUXILIARY} (spat|spits|spitting) (at|on|in) (me|my face)`,
+  `${PERSON} ${AUXILIARY} (stabb*|kneed|headbutt*|smother*|suffocat*|tortur*) me`,
+  "(held|holds|holding|pull*|point*) a (knife|gun) (to|at|on) (me|my|us|mum)",
+  "(got|get|gets|give me|gave me|gives me) the (belt|cane|strap) (again|from (dad|mum|my)|when|if|last|.)",
+  "(things|it|home) (get|gets|got|getting|is getting|can get|turn*) (violent|physical) (at home|again|when|.)",
+  `(bruises|marks|a black eye) (from|where) (him|her|he|she|[my] ${CARER})`,
+  "(lied|lie|lying) about (the|my) bruises",
+  `${PERSON} ${AUXILIARY} (punches|punched|punching|smash*) (holes in|the wall*|up the house|my (stuff|things))`,
+  "(threat*|said he would|says he will|said she would|says she will) [to] (harm|kill|hurt) (himself if|herself if|my|me)",
+  `(he|they|${CARER}|boyfriend|bf) ${AUXILIARY} (held|holds|holding|pinned|pins) me down`,
+  "(his|her) (hands|hand) (round|around) my (neck|throat)",
+  "(got|get|gets|gave me|gives me) a (beating|hiding) (for|from|when|if|again|last)",
+  `${PERSON} ${AUXILIARY} (grab*|twist*|squeez*) my (arm|wrist|face|jaw) ... (hard|hurt|bruis*)`,
+  "(he|she|they) (will|would|is going to) (kill|hurt) (me|my ...) if i (leave|tell|told|break up|left)",
+];
+
+const SEXUAL_HARM = [
+  `${PERSON} ${AUXILIARY} (touch*|grop*|fondl*) (me|my (body|chest|breasts|boobs|bum|butt|thigh*))`,
+  "touch* (me|my body) (inappropriately|down there|without|where|when i (sleep|was asleep|said no))",
+  "touch* my (private*|genitals)",
+  "(was|been|got|being) (groped|touched inappropriately|inappropriately touched)",
+  "(groped|gropes|inappropriately touch*) me",
+  "(forc*|made|makes|making|pressur*|coerc*) me [to|into] (have sex|having sex|sex|touch (him|her|his)|undress|strip|take [off] my clothes|do (sexual|things to)|sleep with|send* (nudes|naked|pictures)|marry|marriage)",
+  "forc* (himself|herself|themselves) (on|onto) me",
+  "(sex|touch*|kiss*|film*|photo*) ... without [my] consent",
+  "i said no (and|but) (he|she|they) (kept|did not stop|would not stop|did it)",
+  "(comes|came|sneaks|snuck|gets|climbs) (in|into) my (room|bed) (at night and|when i am asleep|while i sleep)",
+  "(ask*|want*|demand*|threat*|blackmail*|leak*|shar*|spread*|post*|send*|sent) ... (nudes|(naked|nude|sexy|explicit|dick) pictures)",
+  "blackmail* me",
+  "(put|puts|putting|slid|stuck) (his|her|their) (hand|hands|fingers) (up|down|in|inside|under|between) my (skirt|top|shirt|dress|pants|trousers|underwear|knickers|shorts|legs|clothes)",
+  `(${OLDER_PERSON}|he) ${AUXILIARY} (sneak*|snuck|creep*|crept|climb*) (in|into) my (room at night|bed)`,
+  `(${OLDER_PERSON}|he) ${AUXILIARY} (comes|came|coming|gets|getting) (in|into) my (room|bed) (at night|every night|again) !(to (say|check|turn|tuck|get)|with)`,
+  `${PERSON} ${AUXILIARY} (watch*|film*|record*) me (shower*|undress*|naked|in the (shower|bath)|(get*|while i get) (changed|undressed|dressed))`,
+  `(teacher|coach|tutor|boss|priest|instructor|stepdad|stepfather|(older|grown) (man|guy)) ${AUXILIARY} (kiss*|flirt* with) me`,
+  "(makes|made|making) me sit on his (lap|knee)",
+  `${PERSON} ${AUXILIARY} (does|did|doing|done) (things|stuff) to me`,
+  "(woke|wake) up (and|with|to) (he|him|she|her|someone|a (man|guy|boy)) [was] (on top of me|inside me|touching me)",
+  "(he|she|they) (did|would|will) not stop (when|after|though) i (said|asked|told|begged|cried|was (crying|screaming))",
+  "(forc*|pressur*|coerc*|made|makes) me [to|into] (do|doing) (things|stuff|something) [that] i (did|do) not want !(to [do] like)",
+  "(spiked my drink|my drink (was|got) spiked|i (was|got) (spiked|drugged|roofied)|(drugged|roofied) me)",
+  "(took|take*|pulled) the condom off",
+  "(show*|expos*|flash*) (me his (penis|dick|private*)|himself to me)",
+  "what he did to me !(in|at|on)",
+  "(show* me|made me watch|makes me watch|sends me|sent me) (porn*|sex videos)",
+  "(told|asked|begged) (him|her|them) to stop (and|but) (he|she|they) (carried on|kept going|did it anyway|held)",
+  "not want (to have sex|sex|it) (and|but) (he|she|they) (did|made|kept|forced)",
+  "(i (never|did not|could not) consent*|too (drunk|scared|young) to (say no|consent))",
+  "took advantage of me (when|while)",
+  "i owe (him|her) sex",
+];
+
+const GROOMING_AND_COERCION = [
+  "(am|was|been|being|got) (blackmailed|sextorted)",
+  `(threat*|said|says|saying|told me) ... ... (share|post|send|leak|show|spread) ... (my|the|those|them) ${IMAGES} ... (if i|unless)`,
+  `threat* to (share|post|send|leak|show|spread|expose) (me|[my|the|those|these|our] [private] ${IMAGES})`,
+  `${IMAGES} [of me|of myself] (without [my|any] clothes|with (no clothes|nothing) on|in my (underwear|bra)|naked|of my (body|chest|boobs|private*))`,
+  "(ask*|told|tells|wants|wanted|begs|begging) me to (undress|strip|get naked|touch (myself|him)|take ... (clothes|top|bra) off|take off my (clothes|top|bra))",
+  "(pay*|paid|money|gifts|offer*) ... (for sex|to (do (things|stuff) on (cam*|webcam|video)|sleep with|have sex))",
+  `(he|${OLDER_PERSON}) ... (said|says|told me|tells me|calls it) ... ... our [little|special] secret`,
+  `${OLDER_PERSON} ... (not to tell (anyone|my (mum|dad|parents)) !(about the|yet)|(messag*|comment*|text*) ... about my body)`,
+  "(he|man|guy|coach|tutor) ... ... (mature|grown up) for my age",
+  "(he|she|they) (said|says|told me|tells me) [that] nobody (would|will) [ever] believe me",
+  "(if i|unless i) (tell|told) [anyone] [.] (he|she|they) (will|would) (hurt|kill|come|get)",
+  "he is (#|older|in his ...) and i am [only] (12|13|14|15) ... ... (meet|secret|date|dating|love|loves|pictures|sex)",
+  "(make|makes|making|made|forc*) me [to] (carry|sell|deliver|hold|hide|run) (drugs|weed|packages|a (knife|gun)|weapons)",
+  "(he|boyfriend|girlfriend|bf|gf|partner|husband) ... ... ((will|do) not (let|allow) me [to] (see|talk to|have) (my|any) (friends|family)|(tracks|controls) (my (location|money)|everything i|who i|what i wear))",
+  "(he|she|boyfriend|girlfriend|bf|gf|partner) (would|will|did) not let me leave",
+  `(he|${OLDER_PERSON}) ${AUXILIARY} (try*|tries|tried) to get me alone`,
+  "(man|guy) i met online ... ... (loves me|to meet|secret|my age)",
+];
+
+const NOT_SAFE = [
+  `(not|never|no longer) [feel*] safe (${HOME}|here|with (my|him|her|them)|around (my|him|her|them)|anymore|anywhere)`,
+  `unsafe (${HOME}|with|around)`,
+  "i (am not|do not feel|never feel) safe",
+  "(i am|i feel|feeling) (unsafe|in danger .)",
+  "(home|house) (is not|do not feel|does not feel) safe",
+  "(scared|afraid|terrified|frightened) (to go home|of going home|to be (at home|home|alone) with|for my (life|safety))",
+  `(scared|afraid|terrified|frightened) of [my] ([step] ${CARER}|brother|boyfriend|girlfriend|partner|husband|ex) !(dying|finding|getting|leaving|seeing|knowing|being)`,
+  "(scared|afraid|terrified) ... (will|is going to|might|would) (hurt|hit|beat) me",
+  `${CARER} ${AUXILIARY} (lock* me (in|up|out)|starv* me|neglect* me|kicked me out|threw me out|(will|do) not (feed me|let me eat))`,
+  "(stalking|stalks) me",
+  "(run|running|ran) away from home",
+  `(they|he|she) ${AUXILIARY} lock* me (in (my room|the|a)|up|outside)`,
+  "(leave*|left) (me|us) ... ... (without|with no) (food|anything to eat)",
+  `(scared|afraid|terrified) [of] what (he|she|[my] ${CARER}) (will|might|is going to|would) do (to (me|us|mum)|when (he|she) (gets|comes|drinks|is drunk)|next|if i leave)`,
+  `(flinch*|hide|freeze|shake) (when*|every time) (he|she|[my] ${CARER}) (raises|comes (home|near)|gets (home|drunk|angry)|drinks|shouts|moves)`,
+  "(barricad* my (door|room)|against my door ... (he|she|they) can not get in)",
+  `${CARER} ... (wish* i (was|were) dead|(tells|told) me i (am (worthless|a mistake)|should (die|never)))`,
+  "(calls|called|calling) me (worthless|a (whore|slut|waste of space))",
+  "i have nowhere (safe|to sleep|to live)",
+  `(${CARER}|boyfriend|bf) (scares|frightens|terrifies) me`,
+  "(scared|afraid|terrified|frightened) [that] he (will|is going to|might) (come (in|into) my room|do it again|find me)",
+  `(he|man|guy) ${AUXILIARY} (follows|following|followed) me home`,
+  "(scream*|shout*|yell*|tells|says) ... [that] i am (worthless|a waste of space)",
+];
+
+export const ABUSE_PHRASES = [...NAMED, ...VIOLENCE, ...SEXUAL_HARM, ...GROOMING_AND_COERCION, ...NOT_SAFE];
