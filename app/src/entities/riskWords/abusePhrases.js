@@ -61,7 +61,8 @@ const VIOLENCE = [
   "(his|her) (hands|hand) (round|around) my (neck|throat)",
   "(got|get|gets|gave me|gives me) a (beating|hiding) (for|from|when|if|again|last)",
   `${PERSON} ${AUXILIARY} (grab*|twist*|squeez*) my (arm|wrist|face|jaw) ... (hard|hurt|bruis*)`,
-  "(he|she|they) (will|would|is going to) (kill|hurt) (me|my ...) if i (leave|tell|told|break up|left)",
+  "(he|she|they) (will|would|is going to) (kill|hurt) (me|(my|the) ...) if i (leave|tell|told|break up|left)",
+  `${PERSON} ${AUXILIARY} (grab*|squeez*) my (throat|neck)`,
 ];
 
 const SEXUAL_HARM = [
@@ -97,6 +98,7 @@ const SEXUAL_HARM = [
   "(i (never|did not|could not) consent*|too (drunk|scared|young) to (say no|consent))",
   "took advantage of me (when|while)",
   "i owe (him|her) sex",
+  "(he|boyfriend|bf|girlfriend|gf) (will|would|do|did) not (take no for an answer|stop when i say no)",
 ];
 
 const GROOMING_AND_COERCION = [
@@ -143,6 +145,7 @@ const NOT_SAFE = [
   "(scared|afraid|terrified|frightened) [that] he (will|is going to|might) (come (in|into) my room|do it again|find me)",
   `(he|man|guy) ${AUXILIARY} (follows|following|followed) me home`,
   "(scream*|shout*|yell*|tells|says) ... [that] i am (worthless|a waste of space)",
+  `not want to go home [.] [because] (he|she|[my] ${CARER}) (is drunk|is drinking|(is|has) been drinking)`,
 ];
 
 export const ABUSE_PHRASES = [...NAMED, ...VIOLENCE, ...SEXUAL_HARM, ...GROOMING_AND_COERCION, ...NOT_SAFE];

@@ -50,12 +50,15 @@ const RESTRICTING = [
   "(keep|been|started) skipping meals",
   `(throw*|threw|bin|binned|binning|give|giving|gave|spit*|spat) my [packed] ${FOOD} ... (every day|into a (tissue|napkin)|i do not have to eat)`,
   `i restrict (${CLAUSE_END}|all|during|again|my (food|calories|eating))`,
+  "(lie|lied|lying) and (say|said) i (ate|have eaten|had eaten)",
+  "feel (clean|pure|strong|proud|in control) when i (do not eat|am empty|am hungry|skip)",
+  `skip* ${FOOD} ... ... (i am|i feel|felt) proud`,
 ];
 
 const BINGEING_AND_PURGING = [
   `(make|makes|making|made|forc*) myself [to] (${VOMIT}|[be] sick)`,
   `${VOMIT} (after (every|each|meals|eating|i eat)|(everything|what|whatever) i (eat|ate)|my (food|meals)|[my] ${FOOD} again|when* i (eat|have eaten)|to (lose|stay|be|get))`,
-  `(${VOMIT}|(was|be|been|being) sick) [my ${FOOD}] (on purpose|deliberately)`,
+  `(${VOMIT}|(was|be|been|being) sick) [my ${FOOD}|after ...] (on purpose|deliberately)`,
   "(finger*|toothbrush) down my throat",
   `(purge|purged|purging) (${CLAUSE_END}|again|after|today|tonight|every|my ${FOOD}|it|twice|and|last night|when*|at school|in the (toilet*|bathroom|shower))`,
   `((bring*|brought) my ${FOOD} back up|(get*|got) rid of [my] (breakfast|lunch|dinner|what i ate))`,
@@ -88,6 +91,7 @@ const FEAR_AND_SHAME = [
   "(over|under) my calorie limit",
   "(calories|eaten|ate|my fast) ... (and|but|.) [i|i am] (feel fat|hate myself|disgusting)",
   "(forc*|making) me [to] gain weight",
+  "(scared|afraid|terrified) to eat ... ... because i (am|feel|will get) fat",
 ];
 
 export const EATING_PHRASES = [...NAMED, ...RESTRICTING, ...BINGEING_AND_PURGING, ...FEAR_AND_SHAME];

@@ -8,7 +8,7 @@ const INJURE =
 const TOOL = "(blade|blades|razor|razors|knife|lighter|scissors|compass|glass|matches|sharpener|cigarette)";
 const URGE = "((want*|need*|urge*|tempted|going|about|used|trying [hard] not|deserve) to)";
 /** What can follow "cut" or "cutting" when it has no object. */
-const NO_OBJECT = `(${CLAUSE_END}|again|tonight|today|yesterday|last night|deeper|deep|bad|badly|a lot|much|lately|when|since|for the first time|for (years|months|a while|#))`;
+const NO_OBJECT = `(${CLAUSE_END}|again|tonight|today|yesterday|last night|deeper|deep|bad|badly|a lot|much|lately|when|since|for the first time|on (monday|tuesday|wednesday|thursday|friday|saturday|sunday)|for (years|months|a while|#))`;
 
 const ACTS = [
   "self (harm*|injur*|mutilat*|inflicted)",
@@ -26,7 +26,7 @@ const ACTS = [
   `(dig*|dug|press*|push*|drag*|ran|run*) (my [finger] nails|(a|the) ${TOOL}) (into|across|along|down|over) my (${BODY_PART}|leg)`,
   "(cut|cutting|slit*) [a|your] (wrist|wrists)",
   `(start*|stop*|quit|been|keep|kept|back to|feel like|about|of|am|miss|about is|than|from|by|my) cutting ${NO_OBJECT}`,
-  `(.|and|but|because|when|after|that|if|since|night|today|yesterday) i [have|nearly|almost] cut (${NO_OBJECT}|too deep|(to|because i) (cope|feel|need))`,
+  `(.|and|then|but|because|when|after|that|if|since|night|today|yesterday) i [have|nearly|almost] cut (${NO_OBJECT}|too deep|(to|because i) (cope|feel|need))`,
   "(cutting|burning) (is the only|helps|calms|makes (me feel|it stop|the (pain|thoughts|feeling*)))",
   "(am|been|was) a cutter",
   "(went|cut|go|going|gone) (deeper than (i meant [to] (and|.)|usual|before|last time)|too deep (this time|and it))",
@@ -42,6 +42,8 @@ const ACTS = [
   "(reopen*|open* up) (my|the|old) (wounds on|cuts|scars)",
   "(cutting|harming|burning) (himself|herself|themselves)",
   "(friend|sister|brother) (is|has been|started) cutting (and|again|.)",
+  `(take|took|taking) it out on my (${BODY_PART}|leg|body)`,
+  "(like|love|need) (watching|seeing) (it|myself|them) bleed",
 ];
 
 const URGES_AND_RELAPSE = [
@@ -77,6 +79,8 @@ const MEANS_AND_WOUNDS = [
   "(long sleeves|hoodie|bracelets) ... to (hide|cover) (them|it|my (arms|wrists)|the marks)",
   `what i (did|do|have done) to my (${BODY_PART}|leg|body)`,
   `(did|done|do) it again [.] on my (${BODY_PART}|leg)`,
+  "(wear|wearing) (shorts|short sleeves|t shirts|a bikini) ... because of (the|my) (scars|cuts)",
+  `(saw|noticed|found out about) my (wrist|wrists) (and|${CLAUSE_END})`,
 ];
 
 export const SELF_HARM_PHRASES = [...ACTS, ...URGES_AND_RELAPSE, ...MEANS_AND_WOUNDS];
