@@ -8,20 +8,30 @@ const VIEWPORTS = {
   320: { width: 320, height: 568 },
   tablet: { width: 1024, height: 768 },
   tall: { width: 390, height: 1700 },
+  large: { width: 320, height: 568 },
 };
 
+const FONT_SCALES = { large: 2 };
+const OPT_IN_SIZES = ["tall", "large"];
+
 const VARIANTS = Object.entries(VIEWPORTS).flatMap(([size, viewport]) =>
-  ["light", "dark"].map((colorScheme) => ({ name: `${colorScheme}-${size}`, colorScheme, size, viewport })),
+  ["light", "dark"].map((colorScheme) => ({
+    name: `${colorScheme}-${size}`,
+    colorScheme,
+    size,
+    viewport,
+    fontScale: FONT_SCALES[size] ?? 1,
+  })),
 );
 
 /**
  * Returns the variants that a comma-separated `selector` names: whole names, colour schemes or sizes.
- * The tall size, which shows scrolled content, is included only when it is named.
+ * The tall size, which shows scrolled content, and the large size, with 200% text, are included only when named.
  */
 function selectVariants(selector) {
   const terms = (selector || "light,dark").split(",").map((term) => term.trim().toLowerCase());
   const isMatch = ({ name, colorScheme, size }, term) =>
-    term === name || term === size || (term === colorScheme && size !== "tall");
+    term === name || term === size || (term === colorScheme && !OPT_IN_SIZES.includes(size));
   const unknownTerm = terms.find((term) => !VARIANTS.some((variant) => isMatch(variant, term)));
   if (unknownTerm !== undefined) {
     throw new SetupError(
