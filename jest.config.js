@@ -15,12 +15,12 @@ const REACT_NATIVE_PACKAGES = [
 ];
 
 const NODE_TEST_DIRECTORIES = ["/app/src/entities/", "/app/src/services/", "<rootDir>/dev/"];
-const SUFFIX_ROUTED_TESTS = ["\\.server\\.test\\.js$", "\\.timeZones\\.test\\.js$"];
+const SUFFIX_ROUTED_TESTS = ["\\.server\\.test\\.js$", "\\.timeZones\\.test\\.js$", "\\.styles\\.test\\.js$"];
 
-/** NativeWind's preset is omitted, because `className` produces no styles under Jest. */
-function createTransform(platform) {
+/** By default NativeWind's preset is omitted, so `className` produces no styles. */
+function createTransform(platform, babelOptions = { presets: ["babel-preset-expo"], configFile: false }) {
   const caller = { name: "metro", bundler: "jest", platform };
-  return { "\\.[jt]sx?$": ["babel-jest", { presets: ["babel-preset-expo"], configFile: false, caller }] };
+  return { "\\.[jt]sx?$": ["babel-jest", { ...babelOptions, caller }] };
 }
 
 function createTransformIgnorePattern(packagePrefixes) {
@@ -56,6 +56,20 @@ function createNativeProject(platform) {
   };
 }
 
+/** Renders with the app's own Babel configuration and compiled stylesheet. */
+function createStylesProject(platform) {
+  const project = createNativeProject(platform);
+  const babelOptions = { configFile: require.resolve("./app/babel.config.js") };
+  return {
+    ...project,
+    displayName: "styles",
+    testMatch: ["**/*.styles.test.js"],
+    testPathIgnorePatterns: [],
+    transform: { ...project.transform, ...createTransform(platform, babelOptions) },
+    setupFilesAfterEnv: [...project.setupFilesAfterEnv, "<rootDir>/dev/jest/setUpStyles.js"],
+  };
+}
+
 function createTimeZoneProject(timeZone) {
   return {
     ...nodeProject,
@@ -80,5 +94,6 @@ module.exports = {
     ...TIME_ZONES.map(createTimeZoneProject),
     createNativeProject("ios"),
     createNativeProject("android"),
+    createStylesProject("ios"),
   ],
 };
