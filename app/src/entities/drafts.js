@@ -1,12 +1,27 @@
 import { findMoodEntry, MOOD_DRAFT_PREFIX } from "./moods";
 
-/** The draft fields that hold the member's own words. The others hold ids, timestamps and choices of one tap. */
+/** The fields of rows and drafts that hold the member's own words. The others hold ids, timestamps and choices. */
 const TEXT_FIELDS = [
-  ...["title", "notes", "note", "emotions", "body"],
-  ...["thought", "evidenceFor", "evidenceAgainst", "fairerThought"],
+  "title",
+  "notes",
+  "note",
+  "emotions",
+  "body",
+  "thought",
+  "evidenceFor",
+  "evidenceAgainst",
+  "fairerThought",
 ];
 
 const getFieldText = (fields, name) => String(fields?.[name] ?? "").trim();
+
+/** Returns whether `fields` holds words that `row`, which may be absent, does not. */
+export function hasNewText(fields, row) {
+  return TEXT_FIELDS.some((name) => {
+    const text = getFieldText(fields, name);
+    return text !== "" && text !== getFieldText(row, name);
+  });
+}
 
 function findStoredRow({ key, value }, store) {
   if (key.startsWith(MOOD_DRAFT_PREFIX)) {
@@ -17,6 +32,5 @@ function findStoredRow({ key, value }, store) {
 
 /** Returns whether `draft` (`{key, value}`) holds words that its row in `store` does not. */
 export function hasUnsavedText(draft, store) {
-  const storedRow = findStoredRow(draft, store);
-  return TEXT_FIELDS.some((name) => !["", getFieldText(storedRow, name)].includes(getFieldText(draft.value, name)));
+  return hasNewText(draft.value, findStoredRow(draft, store));
 }

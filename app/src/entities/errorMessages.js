@@ -18,7 +18,7 @@ const ERROR_MESSAGES = {
   date_in_future: "That day hasn’t happened yet. Pick today or an earlier day.",
   date_too_old: "You can only fill in the last 7 days.",
   goal_ended: "That’s after this goal’s end date. Edit the goal to keep going.",
-  row_deleted: "This was deleted, maybe on another device.",
+  row_deleted: "This was deleted, maybe on another device, before your changes could be added.",
   already_taken: "That chat is no longer in the queue. Another counsellor may have accepted it.",
   at_capacity: "You have three chats open. Close one or hand it back first.",
   not_assigned: "That chat has gone back to the queue.",

@@ -13,5 +13,11 @@ export function useStartUp(services) {
     return () => services.stop();
   }, [services, attemptCount]);
 
-  return { status, retry: () => setAttemptCount(attemptCount + 1) };
+  function retry() {
+    // Hides the retry button, so that two attempts never overlap.
+    setStatus("starting");
+    setAttemptCount(attemptCount + 1);
+  }
+
+  return { status, retry };
 }

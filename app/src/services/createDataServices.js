@@ -31,8 +31,13 @@ export function createDataServices({ platform, apiUrl, fetch, getDeviceTime = ()
   const sync = createSyncService({ api, store, storage, clock, platform });
   const revocationQueue = createRevocationQueue({ api, platform });
   const accountData = {
-    open: (userId, profile) =>
-      Promise.all([store.open(userId, profile), drafts.load(), accountValues.load(), sync.loadProgress()]),
+    // In sequence, so that after a failure no load is still in progress to refill what `close` has emptied.
+    async open(userId, profile) {
+      await store.open(userId, profile);
+      await drafts.load();
+      await accountValues.load();
+      await sync.loadProgress();
+    },
     close: () => Promise.all([store.close(), drafts.unload(), accountValues.unload()]),
   };
   const sessionManager = createSessionManager({ secureStore, accountStorage, accountData, revocationQueue });

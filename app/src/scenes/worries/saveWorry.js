@@ -10,7 +10,7 @@ export async function saveWorry({ store, clock }, fields, { isRerating = false }
   if (worry.intensity === previousWorry?.intensity && !isRerating) return;
 
   const saveRating = (intensity, at) => store.saveRow("worry_ratings", { worry_id: worry.id, intensity, at });
-  await store.loadAllTables();
+  await store.loadTable("worry_ratings");
   const hasRatings = selectRatings(store.getRows("worry_ratings"), worry.id).length > 0;
   // A worry created through the REST API, or interrupted between its two writes, lacks its first rating.
   if (previousWorry && !hasRatings) await saveRating(previousWorry.intensity, previousWorry.created_at);

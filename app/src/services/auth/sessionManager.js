@@ -24,11 +24,21 @@ export function createSessionManager({ secureStore, accountStorage, accountData,
     return Promise.allSettled([...listeners[eventName]].map(async (listener) => listener(state.getState())));
   }
 
+  async function closeAccountData() {
+    await accountData.close();
+    accountStorage.close();
+  }
+
   async function openAccount(session, profile) {
     accountStorage.open();
-    await accountData.open(session.user_id, profile);
-    // The session is stored last, so that a stored session always has a stored profile.
-    if (profile) await storedSession.write(session);
+    try {
+      await accountData.open(session.user_id, profile);
+      // The session is stored last, so that a stored session always has a stored profile.
+      if (profile) await storedSession.write(session);
+    } catch (error) {
+      await closeAccountData();
+      throw error;
+    }
     token = session.token;
     state.setState({ status: "signedIn", userId: session.user_id, signedOutReason: null });
     emitEvent("signIn");
@@ -39,8 +49,7 @@ export function createSessionManager({ secureStore, accountStorage, accountData,
     token = null;
     setSignedOut(signedOutReason);
     if (wasSignedIn) emitEvent("signOut");
-    await accountData.close();
-    accountStorage.close();
+    await closeAccountData();
   }
 
   /** Removes whatever has no owner: after a log-out, an interrupted wipe, or a reinstall that kept the keychain. */

@@ -8,8 +8,10 @@ export function createServiceInfo({ api, auth, preferences }) {
   const state = createStore(() => ({ service: null, error: null }));
 
   async function refresh() {
+    const token = auth.getToken();
     try {
       const service = await api.get("/service");
+      if (token !== auth.getToken()) return;
       state.setState({ service, error: null });
       const { escalation_steps: _steps, saved_replies: _replies, ...publicFields } = service;
       await preferences.setValue(CACHED_SERVICE_PREFERENCE, publicFields);

@@ -36,6 +36,10 @@ export function createRowStore({ storage, clock, random }) {
     changeEvents.setState({});
   }
 
+  function notifySave(save) {
+    saveListeners.forEach((listener) => listener(save));
+  }
+
   /** Runs `task(account)` with exclusive access, after `tables` are fully loaded. */
   function runTransaction(tables, task) {
     return runSerially(async () => {
@@ -48,6 +52,8 @@ export function createRowStore({ storage, clock, random }) {
     });
   }
 
+  const loadTable = (table) => runTransaction([table], () => {});
+
   async function runEdit(tables, edit) {
     const result = await runTransaction(tables, ({ writer }) => edit(writer));
     editEvents.setState({});
@@ -58,7 +64,16 @@ export function createRowStore({ storage, clock, random }) {
     return runEdit([table], async (writer) => {
       const previousRow = account.database.getRow(table, fields.id ?? getNaturalKeyId(table, account.userId, fields));
       const row = await writer.saveRow(table, fields);
-      saveListeners.forEach((listener) => listener({ table, row, previousRow }));
+      notifySave({ table, row, previousRow });
+      return row;
+    });
+  }
+
+  function fixFlaggedItem(itemId, fields = {}) {
+    return runEdit(ENUMS.TableName, async (writer) => {
+      const item = account.database.flaggedItems.getRecord(itemId);
+      const row = await writer.fixFlaggedItem(itemId, fields);
+      if (row) notifySave({ table: item.table, row, previousRow: item.payload });
       return row;
     });
   }
@@ -102,14 +117,15 @@ export function createRowStore({ storage, clock, random }) {
 
     /** Takes one table at a time, so that a save in between does not wait for the whole history. */
     async loadAllTables() {
-      for (const table of ENUMS.TableName) await runTransaction([table], () => {});
+      for (const table of ENUMS.TableName) await loadTable(table);
     },
 
+    loadTable,
     runTransaction,
     subscribe: changeEvents.subscribe,
     subscribeToEdits: editEvents.subscribe,
 
-    /** Calls `listener({table, row, previousRow})` after each `saveRow`, and never for a row that arrives by sync. */
+    /** Calls `listener({table, row, previousRow})` after each save or fix, and never for a row that arrives by sync. */
     addSaveListener: (listener) => saveListeners.add(listener),
 
     /** Returns the rows in no particular order. The array is stable until a row changes, and must not be mutated. */
@@ -118,7 +134,7 @@ export function createRowStore({ storage, clock, random }) {
     getProfile: () => account?.database.getRow("profiles", account.userId) ?? null,
     isTableLoaded: (table) => account?.database.tables[table].serverRows.isLoaded() ?? false,
 
-    /** Returns `{pendingCount, flaggedItems}`: the number of rows with unsynced edits, and the rejected ops. */
+    /** Returns `{pendingCount, flaggedItems}`: the number of rows with unsynced edits, and the flagged ops. */
     getQueueSummary: () => (queueSummary ??= summariseQueue()),
 
     /** Merges `fields` into the row that `fields.id` or the natural key names, or creates it. Resolves with the row. */
@@ -131,8 +147,7 @@ export function createRowStore({ storage, clock, random }) {
     saveGeneratedQuests: (quests) => runEdit(["quests"], (writer) => writer.saveGeneratedQuests(quests)),
 
     /** Saves the flagged item's payload with `fields` merged in, then removes the item. */
-    fixFlaggedItem: (itemId, fields = {}) =>
-      runEdit(ENUMS.TableName, (writer) => writer.fixFlaggedItem(itemId, fields)),
+    fixFlaggedItem,
 
     discardFlaggedItem: (itemId) => runTransaction([], ({ writer }) => writer.discardFlaggedItem(itemId)),
   };

@@ -84,7 +84,9 @@ export function createRowWriter({ database, userId, clock, random }) {
     const item = database.flaggedItems.getRecord(itemId);
     if (!item) throw new AppError("not_found", `flagged item ${itemId} does not exist`);
     if (item.op === "delete") return deleteRow(item.table, item.payload.id);
-    const row = await saveRow(item.table, { ...item.payload, ...omitUndefined(fields) });
+    // A deleted id can never be written again.
+    const id = item.error.code === "row_deleted" ? random.createUuid() : item.payload.id;
+    const row = await saveRow(item.table, { ...item.payload, ...omitUndefined(fields), id });
     await discardFlaggedItem(itemId);
     return row;
   }

@@ -53,7 +53,7 @@ export function createSupportCardService({ store, drafts, storage }) {
     const source = getDraftSource(draftKey);
     const risks = findRisks(draft);
     // If the table cannot be loaded, the draft is compared with the rows in memory, which errs towards showing the card.
-    if (risks.length > 0) await store.runTransaction([source.table], () => {}).catch(() => {});
+    if (risks.length > 0) await store.loadTable(source.table).catch(() => {});
     await loading;
     if (!isEnabled) return;
     const rowRisks = risks.length > 0 ? findRowRisks(source, findDraftRow(draftKey) ?? originalRow) : [];

@@ -1,15 +1,5 @@
-import { getFlaggedItemId } from "../storage/localDatabase";
+import { flagOps } from "./flagOps";
 import { requeueRows } from "./requeueRows";
-
-/** A rejected op that a later edit of its row follows needs no fix, because that edit holds the whole row. */
-function flagRejectedOps(database, answeredOps) {
-  const items = answeredOps
-    .filter(
-      ({ id, table, payload, status }) => status === "rejected" && database.getLastOp(table, payload.id).id === id,
-    )
-    .map(({ table, op, payload, error }) => ({ id: getFlaggedItemId(table, payload.id), table, op, payload, error }));
-  return database.flaggedItems.write(items.map((item) => [item.id, item]));
-}
 
 async function applyTableChanges({ serverRows, queue, tombstones }, { changes, answeredOps, serverTime }) {
   await serverRows.write(changes.map(({ id, row }) => [id, row]));
@@ -40,7 +30,7 @@ export async function applyResponse({ database, ops, response, clock, random }) 
   const resultsById = new Map(response.results.map((result) => [result.id, result]));
   const answeredOps = ops.map((op) => ({ ...op, ...resultsById.get(op.id) }));
 
-  await flagRejectedOps(database, answeredOps);
+  await flagOps(database, answeredOps, response.changes);
   if (response.is_reset) {
     const rejectedOpIds = new Set(answeredOps.filter(({ status }) => status === "rejected").map(({ id }) => id));
     await requeueRows({ database, rejectedOpIds, clock, random });

@@ -43,3 +43,10 @@ it("discards a flagged worry after confirmation", async () => {
   await pressButton("Discard");
   expect(await screen.findByText("All sorted")).toBeOnTheScreen();
 });
+
+it("shows the support card when a correction adds a risk phrase", async () => {
+  await openFlaggedWorry();
+  await typeInto("Name", "I want to die");
+  await pressButton("Save again");
+  expect(await screen.findByText("You don’t have to face this on your own")).toBeOnTheScreen();
+});

@@ -255,3 +255,14 @@ test("deleting the account wipes this device, and another at its next sync", asy
     expect(listAccountKeys(device)).toEqual([]);
   }
 });
+
+describe("a storage failure while the account opens", () => {
+  test("shows no row when the session cannot be stored", async () => {
+    const { services, platform } = await launchExpiredDevice();
+    jest.spyOn(platform.secureStore, "setItem").mockRejectedValue(new Error("the keychain is locked"));
+
+    await expect(services.auth.logIn(CREDENTIALS)).rejects.toMatchObject({ code: "storage_failed" });
+
+    expect(services.store.getRows("worries")).toEqual([]);
+  });
+});

@@ -316,3 +316,50 @@ describe("a rejected op", () => {
     expect(store.getQueueSummary().flaggedItems).toEqual([]);
   });
 });
+
+describe("an edit of a row that another device deleted", () => {
+  const listFlaggedItems = ({ store }) => store.getQueueSummary().flaggedItems;
+
+  async function syncOfflineEdit(fields) {
+    const phone = await launchMemberWithWorry();
+    const tablet = await launchMember();
+    phone.network.setOnline(false);
+    await phone.store.saveRow("worries", { id: WORRY_ID, ...fields });
+    await tablet.store.deleteRow("worries", WORRY_ID);
+    await tablet.sync.syncNow();
+    await reconnect(phone);
+    return phone;
+  }
+
+  test("is kept as a flagged item when it holds new words", async () => {
+    const phone = await syncOfflineEdit({ notes: "Written on the bus" });
+
+    expect(listFlaggedItems(phone)).toMatchObject([
+      { payload: { notes: "Written on the bus" }, error: { code: "row_deleted" } },
+    ]);
+  });
+
+  test("leaves none of the row's text on the device when it holds no new words", async () => {
+    const phone = await syncOfflineEdit({ status: "resolved" });
+
+    expect([...phone.platform.keyValueStorage.values.values()].join()).not.toContain("Exam stress");
+  });
+
+  test("syncs as a new row once it is saved again", async () => {
+    const phone = await syncOfflineEdit({ notes: "Written on the bus" });
+
+    await phone.store.fixFlaggedItem(listFlaggedItems(phone)[0].id);
+    await phone.sync.syncNow();
+
+    expect(listServerRows("worries")).toMatchObject([{ title: "Exam stress", notes: "Written on the bus" }]);
+  });
+
+  test("is flagged when it is saved after the delete was pulled", async () => {
+    const phone = await syncOfflineEdit({ status: "resolved" });
+
+    await phone.store.saveRow("worries", createWorryFields({ id: WORRY_ID, notes: "Saved too late" }));
+    await phone.sync.syncNow();
+
+    expect(listFlaggedItems(phone)).toMatchObject([{ payload: { notes: "Saved too late" } }]);
+  });
+});
