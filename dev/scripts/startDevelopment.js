@@ -27,7 +27,7 @@ function printInstructions({ previewUrl, phoneUrl, apiUrl, inboxUrl }) {
   console.log("\nFretless is running. Ctrl-C stops everything.\n");
   if (phoneUrl) {
     qrCode.generate(phoneUrl, { small: true });
-    console.log(`  Phone     ${phoneUrl} (scan the code with Expo Go, on this machine's network)`);
+    console.log(`  Phone     ${phoneUrl} (scan with Expo Go for SDK 57; docs/development.md says how to get it)`);
   }
   console.log(`  Browser   ${previewUrl}`);
   console.log(`  Inbox     ${inboxUrl} (each code is also printed here)`);

@@ -2,7 +2,9 @@ import { Dimensions } from "react-native";
 
 const TEXT_SELECTOR = '[dir="auto"], [dir="auto"] *, input, textarea';
 const SCALED_ATTRIBUTE = "data-font-scaled";
-const SCALED_RULE = `[${SCALED_ATTRIBUTE}] {
+// In a row, a phone's text does not shrink unless a style says so, has no minimum width, and wraps at the row's width.
+const SCALED_RULE = `:where([${SCALED_ATTRIBUTE}]) { flex-shrink: 0; min-width: 0; max-width: 100%; }
+[${SCALED_ATTRIBUTE}] {
   font-size: var(--scaled-font-size) !important;
   line-height: var(--scaled-line-height) !important;
 }`;

@@ -10,7 +10,7 @@ import { Touchable } from "../ui/Touchable";
 const DOT_CLASS_NAMES = { live: "bg-positive", pending: "bg-highlight", ended: "bg-inputBorder" };
 
 // Larger text here would leave no room for the conversation above the keyboard.
-const MAX_FONT_SCALE = 1.3;
+const MAX_FONT_SCALE = 1.1;
 
 /** @param {{kind: keyof typeof DOT_CLASS_NAMES, label: string}} props */
 export function StatusLabel({ kind, label }) {

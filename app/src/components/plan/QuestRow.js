@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import { useServices } from "../../context/ServicesContext";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
+import { useHasLargeText } from "../../hooks/useHasLargeText";
 import { Button } from "../ui/Button";
 import { IconTile } from "../ui/Icon";
 import { CheckIndicator } from "../ui/OptionList";
@@ -52,6 +53,7 @@ function QuestSheet({ quest, title, activity, onChangeStatus, onClose }) {
 export function QuestRow({ quest, template }) {
   const { store } = useServices();
   const celebrateXp = useCelebration();
+  const hasLargeText = useHasLargeText();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [isCelebrating, setIsCelebrating] = useState(false);
   const activity = QUEST_ACTIVITIES[template.activity];
@@ -76,9 +78,11 @@ export function QuestRow({ quest, template }) {
         onPress={() => setIsSheetOpen(true)}
         className="flex-1 flex-row items-center gap-3 py-2 pl-4"
       >
-        <View style={{ opacity: isSkipped ? 0.45 : 1 }}>
-          <IconTile {...AREA_TILES[template.area]} />
-        </View>
+        {!hasLargeText && (
+          <View style={{ opacity: isSkipped ? 0.45 : 1 }}>
+            <IconTile {...AREA_TILES[template.area]} />
+          </View>
+        )}
         <View className="flex-1">
           <Text variant="bodyStrong" tone={isSkipped ? "muted" : "ink"}>
             {template.title}

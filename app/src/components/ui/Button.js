@@ -29,6 +29,7 @@ export function Button({
   variant = "primary",
   isCompact = false,
   isLoading = false,
+  maxFontSizeMultiplier,
   onPress,
   className = "",
   ...touchableProps
@@ -45,7 +46,12 @@ export function Button({
       {...touchableProps}
     >
       {isLoading ? <ActivityIndicator aria-hidden color={colours[tone]} /> : icon && <Icon icon={icon} tone={tone} />}
-      <Text variant={isCompact ? "bodyStrong" : "cardTitle"} tone={tone} className="shrink text-center">
+      <Text
+        variant={isCompact ? "bodyStrong" : "cardTitle"}
+        tone={tone}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        className="shrink text-center"
+      >
         {label}
       </Text>
     </Touchable>

@@ -2,6 +2,7 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { Children } from "react";
 import { View } from "react-native";
 
+import { useHasLargeText } from "../../hooks/useHasLargeText";
 import { CARD_CLASS_NAME } from "./Card";
 import { Icon, IconTile } from "./Icon";
 import { Text } from "./Text";
@@ -9,7 +10,7 @@ import { Touchable } from "./Touchable";
 
 /**
  * A title and subtitle between an icon tile (or `leading`) and `trailing`. With `onPress` it is a control, and
- * `trailing` defaults to a chevron. `action` is a second control beside it.
+ * `trailing` defaults to a chevron. `action` is a second control beside it. Large text replaces the icon tile.
  *
  * @param {{isCard?: boolean}} props `isCard` draws the row as its own card, for use outside a `ListGroup`
  */
@@ -26,10 +27,11 @@ export function ListRow({
   isCard = false,
   ...touchableProps
 }) {
+  const hasLargeText = useHasLargeText();
   const contentClassName = `min-h-14 flex-1 flex-row items-center gap-3 py-3 pl-4 ${action ? "pr-1" : "pr-4"}`;
   const content = (
     <>
-      {leading}
+      {!(hasLargeText && icon) && leading}
       <View className="flex-1">
         <Text variant="bodyStrong" tone={tone}>
           {title}

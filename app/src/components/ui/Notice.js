@@ -51,7 +51,7 @@ export function ErrorNotice({ error }) {
 export function Badge({ kind = "info", icon, label }) {
   const { className, tone } = KINDS[kind];
   return (
-    <View className={`max-w-full flex-row items-center gap-1.5 self-start rounded-full px-3 py-1 ${className}`}>
+    <View className={`max-w-full flex-row items-center gap-1.5 self-start rounded-panel px-3 py-1 ${className}`}>
       {icon && <Icon icon={icon} tone={tone} size={16} />}
       <Text variant="captionStrong" tone={tone} className="shrink">
         {label}

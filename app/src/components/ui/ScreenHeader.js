@@ -28,7 +28,7 @@ export function ScreenHeader({ title, onBack, backIcon = ArrowLeft, backLabel = 
   useBackOverride(onBack);
   return (
     <View
-      className={`flex-row items-center gap-2.5 px-4 pb-3 ${isTransparent ? "" : "bg-header"}`}
+      className={`flex-row items-center gap-2 px-4 pb-3 ${isTransparent ? "" : "bg-header"}`}
       style={{ paddingTop: insets.top + 12 }}
     >
       {hasBackButton && (
@@ -44,7 +44,7 @@ export function ScreenHeader({ title, onBack, backIcon = ArrowLeft, backLabel = 
           <Heading
             tone="onHeader"
             numberOfLines={2}
-            maxFontSizeMultiplier={1.2}
+            maxFontSizeMultiplier={width < COMPACT_WIDTH ? 1 : 1.2}
             style={[{ lineHeight: 24 }, isCompact && { fontSize: 17 }]}
           >
             {title}

@@ -9,6 +9,8 @@ import { Text } from "../../components/ui/Text";
 import { useHelplines } from "../../hooks/useHelplines";
 import { HelpSheetButton } from "./PhoneLines";
 
+const MAX_FONT_SCALE = 1.3;
+
 /** Emergency options above the transcript. With the keyboard open it keeps only its buttons, to leave room to chat. */
 export function RiskBanner() {
   const [emergencyNumber] = useHelplines().emergencyNumbers;
@@ -18,7 +20,7 @@ export function RiskBanner() {
     <View className="shrink overflow-hidden bg-help">
       <ContentColumn className="gap-2 py-2.5">
         {!(isKeyboardVisible && emergencyNumber) && (
-          <Text variant="captionStrong" tone="onHelp" maxFontSizeMultiplier={1.3}>
+          <Text variant="captionStrong" tone="onHelp" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {emergencyNumber
               ? "In danger now? You can get urgent help and keep chatting."
               : "In danger now? Call your local emergency number. You can keep chatting."}
@@ -32,10 +34,11 @@ export function RiskBanner() {
               icon={Siren}
               label={`Call ${emergencyNumber}`}
               onPress={() => startCall(emergencyNumber)}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
               className="flex-1"
             />
           )}
-          <HelpSheetButton label="Helplines" className="flex-1" />
+          <HelpSheetButton label="Helplines" maxFontSizeMultiplier={MAX_FONT_SCALE} className="flex-1" />
         </View>
       </ContentColumn>
     </View>

@@ -34,6 +34,7 @@ export function WaitingRow({ item, serverTime, isFirst, isAtCapacity, onAccepted
           variant={isFirst ? "primary" : "secondary"}
           isDisabled={isAtCapacity && !isClosed}
           isLoading={accept.isPending}
+          maxFontSizeMultiplier={1.3}
           onPress={accept.run}
         />
       </MemberRow>

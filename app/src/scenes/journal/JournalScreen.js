@@ -12,6 +12,7 @@ import { Skeleton } from "../../components/ui/Skeleton";
 import { Heading, Text } from "../../components/ui/Text";
 import { formatCount } from "../../entities/formatting";
 import { insertMonthHeadings, searchEntries, sortNewestFirst } from "../../entities/journal";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useIsAwaitingFirstPull } from "../../hooks/useIsAwaitingFirstPull";
 import { useAreTablesLoaded, useRows } from "../../hooks/useRows";
 import { DraftsSection } from "./DraftsSection";
@@ -34,6 +35,8 @@ function NoEntries() {
 }
 
 function SearchSummary({ matchCount }) {
+  const summary = `${formatCount(matchCount, "entry", "entries")} found`;
+  useAnnouncement(summary);
   if (matchCount === 0) {
     return (
       <EmptyState avatar={NO_MATCHES_AVATAR} title="No entries match" message="Try another word, or fewer words." />
@@ -41,7 +44,7 @@ function SearchSummary({ matchCount }) {
   }
   return (
     <Text role="status" variant="captionStrong" tone="muted">
-      {formatCount(matchCount, "entry", "entries")} found
+      {summary}
     </Text>
   );
 }

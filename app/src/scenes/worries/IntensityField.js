@@ -9,7 +9,6 @@ export function IntensityField({ label, value, onChange }) {
   const { haptics } = useServices().platform;
 
   function changeValue(intensity) {
-    if (intensity === value) return;
     haptics.playSelection();
     onChange(intensity);
   }

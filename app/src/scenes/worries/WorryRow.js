@@ -5,10 +5,12 @@ import { Text } from "../../components/ui/Text";
 import { WorryAvatar } from "../../components/worries/WorryAvatar";
 import { describeAvatar } from "../../entities/avatars";
 import { formatTags } from "../../entities/worries";
+import { useHasLargeText } from "../../hooks/useHasLargeText";
 import { getTint } from "../../styles/tokens";
 
 export function WorryRow({ worry, onPress }) {
   const tags = formatTags(worry.tags);
+  const tileSize = useHasLargeText() ? 48 : 76;
   return (
     <ListRow
       isCard
@@ -19,10 +21,10 @@ export function WorryRow({ worry, onPress }) {
       onPress={onPress}
       leading={
         <View
-          className="-ml-1 h-[76px] w-[76px] items-center justify-center rounded-panel"
-          style={{ backgroundColor: getTint(worry.avatar.colour) }}
+          className="-ml-1 items-center justify-center rounded-panel"
+          style={{ width: tileSize, height: tileSize, backgroundColor: getTint(worry.avatar.colour) }}
         >
-          <WorryAvatar worry={worry} size={66} />
+          <WorryAvatar worry={worry} size={tileSize - 10} />
         </View>
       }
       trailing={

@@ -7,6 +7,7 @@ import { Badge } from "../../components/ui/Notice";
 import { Heading, Text } from "../../components/ui/Text";
 import { WorryAvatar } from "../../components/worries/WorryAvatar";
 import { formatTags } from "../../entities/worries";
+import { useHasLargeText } from "../../hooks/useHasLargeText";
 import { getTint } from "../../styles/tokens";
 
 const MAX_LARGE_TITLE_LENGTH = 24;
@@ -21,13 +22,14 @@ function getTrendBadge({ status, intensity }, firstIntensity) {
 }
 
 export function WorrySummary({ worry, firstIntensity }) {
+  const isStacked = useHasLargeText();
   return (
     <View
-      className="flex-row items-center gap-3 rounded-card p-3"
+      className={`items-center gap-3 rounded-card p-3 ${isStacked ? "" : "flex-row"}`}
       style={{ backgroundColor: getTint(worry.avatar.colour) }}
     >
       <WorryAvatar worry={worry} size={116} isAnimated />
-      <View className="flex-1 gap-1">
+      <View className={`gap-1 ${isStacked ? "self-stretch" : "flex-1"}`}>
         <Heading variant={worry.title.length > MAX_LARGE_TITLE_LENGTH ? "section" : "title"}>{worry.title}</Heading>
         <Text variant="caption" className="pb-1">
           {formatTags(worry.tags)}
