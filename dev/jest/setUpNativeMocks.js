@@ -15,4 +15,13 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 80 }),
 }));
 
+// The preset reports version 1000.0, for which React Navigation uses a deprecated API. Its native animations end on a
+// timer, outside `act`; with `isDisableAnimations` they end at once.
+const { NativeModules, ReactNativeVersion } = require("react-native");
+const { major, minor, patch } = ReactNativeVersion;
+NativeModules.PlatformConstants.getConstants = () => ({
+  reactNativeVersion: { major, minor, patch },
+  isDisableAnimations: true,
+});
+
 require("react-native-reanimated").setUpTests();

@@ -1,5 +1,13 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
+const waitForFrame = () => new Promise(requestAnimationFrame);
+
+/** Lets a stack finish opening a screen, which it starts two frames after mounting it. Fake timers run no frames. */
+export async function waitForTransition() {
+  if ("clock" in setTimeout) return;
+  await act(() => waitForFrame().then(waitForFrame).then(waitForFrame));
+}
+
 /** Waits for the control, presses it, and lets the updates that follow render. */
 export async function pressControl(role, name) {
   const control = await screen.findByRole(role, { name });
@@ -7,6 +15,7 @@ export async function pressControl(role, name) {
   await act(async () => {
     fireEvent.press(control);
   });
+  await waitForTransition();
 }
 
 export function pressButton(name) {

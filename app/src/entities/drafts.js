@@ -1,5 +1,8 @@
 import { findMoodEntry, MOOD_DRAFT_PREFIX } from "./moods";
 
+/** Takes the place of the row id in the draft key of a worry or goal that is not yet saved. */
+export const NEW_ROW_DRAFT_ID = "new";
+
 /** The fields of rows and drafts that hold the member's own words. The others hold ids, timestamps and choices. */
 const TEXT_FIELDS = [
   "title",

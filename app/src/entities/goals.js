@@ -1,4 +1,5 @@
 import { addDays, formatDay, getLocalDay, listIsoWeekDays } from "./days";
+import { NEW_ROW_DRAFT_ID } from "./drafts";
 import { formatCount } from "./formatting";
 
 export const AREA_LABELS = {
@@ -74,6 +75,8 @@ export function formatWeekRange(days) {
   return `${isOneMonth ? `${formatDay(first, "D")}–` : `${formatDay(first, "D MMM")} – `}${formatDay(last, "D MMM")}`;
 }
 
-export function getGoalDraftKey(goalId = "new") {
-  return `goal/${goalId}`;
+export const GOAL_DRAFT_PREFIX = "goal/";
+
+export function getGoalDraftKey(goalId = NEW_ROW_DRAFT_ID) {
+  return GOAL_DRAFT_PREFIX + goalId;
 }

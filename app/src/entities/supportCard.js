@@ -1,13 +1,16 @@
 import { sha256 } from "@noble/hashes/sha2.js";
 import { bytesToHex, utf8ToBytes } from "@noble/hashes/utils.js";
 
+import { JOURNAL_DRAFT_PREFIX } from "./journal";
+import { MOOD_DRAFT_PREFIX } from "./moods";
 import { findRiskMatches } from "./riskWords";
+import { WORRY_DRAFT_PREFIX } from "./worries";
 
 /** The text that the support card covers. The rest of a draft's key is the row's `keyField`, once there is a row. */
 const SOURCES = [
-  { table: "worries", fields: ["title", "notes"], draftPrefix: "worry/", keyField: "id" },
-  { table: "mood_entries", fields: ["note", "emotions"], draftPrefix: "mood/", keyField: "logged_for" },
-  { table: "journal_entries", fields: ["body"], draftPrefix: "journal/", keyField: "id" },
+  { table: "worries", fields: ["title", "notes"], draftPrefix: WORRY_DRAFT_PREFIX, keyField: "id" },
+  { table: "mood_entries", fields: ["note", "emotions"], draftPrefix: MOOD_DRAFT_PREFIX, keyField: "logged_for" },
+  { table: "journal_entries", fields: ["body"], draftPrefix: JOURNAL_DRAFT_PREFIX, keyField: "id" },
 ];
 
 const FINGERPRINT_LENGTH = 16;

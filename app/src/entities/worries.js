@@ -1,3 +1,5 @@
+import { NEW_ROW_DRAFT_ID } from "./drafts";
+
 export const FEELING_TAG_LABELS = {
   anxiety: "Anxiety",
   sadness: "Sadness",
@@ -32,6 +34,8 @@ export function getIntensityHistory(worry, ratings) {
   return history.length > 0 ? history : [{ intensity: worry.intensity, at: worry.created_at }];
 }
 
-export function getWorryDraftKey(worryId = "new") {
-  return `worry/${worryId}`;
+export const WORRY_DRAFT_PREFIX = "worry/";
+
+export function getWorryDraftKey(worryId = NEW_ROW_DRAFT_ID) {
+  return WORRY_DRAFT_PREFIX + worryId;
 }

@@ -39,7 +39,7 @@ export function AppLockPinScreen({ navigation, route }) {
       await applyChange();
       platform.haptics.playSuccess();
       showToast(message);
-      navigation.goBack();
+      if (navigation.isFocused()) navigation.goBack();
     },
     { onError: showErrorToast },
   );

@@ -5,11 +5,11 @@ import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import Trash from "lucide-react-native/icons/trash";
 import { useState } from "react";
 
+import { DeleteRowSheet } from "../../components/forms/DeleteRowSheet";
 import { Button } from "../../components/ui/Button";
 import { ListGroup, ListRow } from "../../components/ui/ListRow";
 import { Notice } from "../../components/ui/Notice";
 import { Screen } from "../../components/ui/Screen";
-import { ConfirmSheet } from "../../components/ui/Sheet";
 import { Skeleton } from "../../components/ui/Skeleton";
 import { showErrorToast, showToast } from "../../components/ui/Toast";
 import { useServices } from "../../context/ServicesContext";
@@ -27,18 +27,9 @@ const STATUS_MESSAGES = {
   active: "It’s back in this week’s goals.",
 };
 
-function DeleteGoalRow({ goalId, onDeleted }) {
-  const { store, drafts } = useServices();
+function DeleteGoalRow({ goalId }) {
   const [isConfirming, setIsConfirming] = useState(false);
-  const deleteGoal = useAsyncAction(
-    async () => {
-      await store.deleteRow("goals", goalId);
-      onDeleted();
-      showToast("Goal deleted");
-      await drafts.removeValue(getGoalDraftKey(goalId));
-    },
-    { onError: showErrorToast },
-  );
+
   return (
     <>
       <ListRow
@@ -49,15 +40,14 @@ function DeleteGoalRow({ goalId, onDeleted }) {
         trailing={null}
         onPress={() => setIsConfirming(true)}
       />
-      <ConfirmSheet
+      <DeleteRowSheet
         isOpen={isConfirming}
         title="Delete this goal?"
         message="The days you ticked and their XP go too, and you can’t undo it. Archiving keeps them."
-        confirmLabel="Delete"
-        cancelLabel="Keep it"
-        isDestructive
-        isLoading={deleteGoal.isPending}
-        onConfirm={deleteGoal.run}
+        table="goals"
+        rowId={goalId}
+        draftKey={getGoalDraftKey(goalId)}
+        successMessage="Goal deleted"
         onClose={() => setIsConfirming(false)}
       />
     </>
@@ -125,7 +115,7 @@ export function GoalDetailScreen({ navigation, route }) {
             onPress={() => changeStatus.run("archived")}
           />
         )}
-        <DeleteGoalRow goalId={goalId} onDeleted={() => navigation.goBack()} />
+        <DeleteGoalRow goalId={goalId} />
       </ListGroup>
     </Screen>
   );

@@ -1,6 +1,7 @@
 import Plus from "lucide-react-native/icons/plus";
 import { View } from "react-native";
 
+import { OrphanedDrafts } from "../../components/forms/OrphanedDrafts";
 import { AREA_TILES } from "../../components/plan/areaTiles";
 import { GoalCard } from "../../components/plan/GoalCard";
 import { LevelBar } from "../../components/plan/LevelBar";
@@ -12,7 +13,7 @@ import { ListRow } from "../../components/ui/ListRow";
 import { Screen } from "../../components/ui/Screen";
 import { Section, SectionHeader } from "../../components/ui/Section";
 import { Heading, Text } from "../../components/ui/Text";
-import { AREA_LABELS, GOAL_STATUS_LABELS, selectGoals } from "../../entities/goals";
+import { AREA_LABELS, GOAL_DRAFT_PREFIX, GOAL_STATUS_LABELS, selectGoals } from "../../entities/goals";
 import { useDailyQuests } from "../../hooks/useDailyQuests";
 import { useRows } from "../../hooks/useRows";
 
@@ -62,6 +63,12 @@ export function GoalsScreen({ navigation }) {
       footer={<Button icon={Plus} label="New goal" onPress={() => navigation.navigate("GoalEditor")} />}
     >
       <SyncStatus />
+      <OrphanedDrafts
+        table="goals"
+        draftPrefix={GOAL_DRAFT_PREFIX}
+        noun="goal"
+        onOpen={(goalId) => navigation.navigate("GoalEditor", { goalId })}
+      />
       <View className="rounded-panel bg-panel px-4 py-3">
         <LevelBar />
       </View>

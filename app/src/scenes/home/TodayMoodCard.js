@@ -12,6 +12,8 @@ import { Heading, Text } from "../../components/ui/Text";
 import { showErrorToast } from "../../components/ui/Toast";
 import { Touchable } from "../../components/ui/Touchable";
 import { MoodPicker } from "../../components/mood/MoodPicker";
+import { Skeleton } from "../../components/ui/Skeleton";
+import { useIsAwaitingFirstPull } from "../../hooks/useIsAwaitingFirstPull";
 
 const QUESTION = "How’s today going?";
 
@@ -43,6 +45,7 @@ export function TodayMoodCard() {
   const today = useToday();
   const entry = findMoodEntry(useRows("mood_entries"), today);
   const draftKey = getMoodDraftKey(today);
+  const isAwaitingFirstPull = useIsAwaitingFirstPull();
 
   async function saveMood(mood) {
     await store.saveRow("mood_entries", { logged_for: today, mood });
@@ -50,6 +53,9 @@ export function TodayMoodCard() {
     // An unsaved check-in would otherwise reopen with the earlier face.
     if (drafts.getValue(draftKey)) drafts.setValue(draftKey, { ...drafts.getValue(draftKey), mood });
   }
+
+  // A day is one row, so a tap before it has arrived would replace a note written on another device.
+  if (isAwaitingFirstPull) return <Skeleton heights={[128]} />;
 
   return (
     <View className={`${CARD_CLASS_NAME} gap-0.5 px-4 pb-2 pt-3`}>

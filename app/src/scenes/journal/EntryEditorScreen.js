@@ -1,18 +1,16 @@
 import { useState } from "react";
 import { useWindowDimensions } from "react-native";
 
-import { Button } from "../../components/ui/Button";
+import { SaveFooter } from "../../components/forms/SaveFooter";
+import { useDraftSave } from "../../components/forms/useDraftSave";
 import { DraftNotice } from "../../components/ui/DraftNotice";
-import { ErrorNotice } from "../../components/ui/Notice";
 import { Screen } from "../../components/ui/Screen";
 import { TextField } from "../../components/ui/TextField";
-import { showToast } from "../../components/ui/Toast";
 import { useServices } from "../../context/ServicesContext";
 import { getFieldErrorMessage } from "../../entities/errorMessages";
 import { LIMITS } from "../../entities/generated/contract";
 import { getEntryDraftKey } from "../../entities/journal";
 import { getFieldErrors } from "../../entities/rowSchemas";
-import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useDraft } from "../../hooks/useDraft";
 import { useAreTablesLoaded, useRow } from "../../hooks/useRows";
 import { MissingEntryScreen } from "./MissingEntryScreen";
@@ -22,6 +20,10 @@ const BODY_LIMIT = LIMITS.JournalBody.maxLength;
 /** The counter appears only near the limit, so that the page does not look like a form. */
 const COUNTER_THRESHOLD = BODY_LIMIT * 0.9;
 const INPUT_HEIGHT_FRACTION = 0.42;
+
+function getErrorMessages(entry) {
+  return { body: getFieldErrorMessage(getFieldErrors("journal_entries", entry).body, "Write a word or two first.") };
+}
 
 /** `entryId` names a stored entry or the draft of a new one. Without it the page is new, with `prompt` or blank. */
 export function EntryEditorScreen({ navigation, route }) {
@@ -37,10 +39,8 @@ export function EntryEditorScreen({ navigation, route }) {
     if (draft.hasDraft) return { prompt: draft.value.prompt, body: "" };
     return entryId ? null : { prompt, body: "" };
   });
-  const [isSubmitted, setIsSubmitted] = useState(false);
+
   const entry = draft.value ?? storedEntry ?? emptyPage;
-  const getBodyError = () =>
-    getFieldErrorMessage(getFieldErrors("journal_entries", entry).body, "Write a word or two first.");
 
   function changeBody(body) {
     if (body === (storedEntry?.body ?? "")) draft.clearDraft();
@@ -53,29 +53,21 @@ export function EntryEditorScreen({ navigation, route }) {
     else navigation.goBack();
   }
 
-  const save = useAsyncAction(async () => {
-    const bodyError = getBodyError();
-    setIsSubmitted(Boolean(bodyError));
-    if (bodyError) return showToast(bodyError, "error");
-    // A deleted id can never be written again, so an edit of an entry that another device deleted gets a new id.
-    const fields = { id: storedEntry?.id, prompt: entry.prompt, body: entry.body };
-    if (draft.hasDraft) await store.saveRow("journal_entries", fields);
-    platform.haptics.playSuccess();
-    showToast("Saved to your journal");
-    if (navigation.isFocused()) closeEditor();
-    return draft.clearDraft();
+  const save = useDraftSave(draft, {
+    getErrors: () => getErrorMessages(entry),
+    async saveRow() {
+      // A deleted id can never be written again, so an edit of an entry that another device deleted gets a new id.
+      const fields = { id: storedEntry?.id, prompt: entry.prompt, body: entry.body };
+      return draft.hasDraft ? store.saveRow("journal_entries", fields) : storedEntry;
+    },
+    successMessage: "Saved to your journal",
+    closeEditor,
   });
 
   if (!entry || (entryId && !isLoaded)) return <MissingEntryScreen />;
 
-  const footer = (
-    <>
-      <ErrorNotice error={save.error ?? draft.error} />
-      <Button label="Save entry" isLoading={save.isPending} onPress={save.run} />
-    </>
-  );
   return (
-    <Screen title={storedEntry ? "Edit entry" : "New entry"} footer={footer}>
+    <Screen title={storedEntry ? "Edit entry" : "New entry"} footer={<SaveFooter label="Save entry" save={save} />}>
       <DraftNotice draft={draft} />
       <PromptPanel prompt={entry.prompt} />
       <TextField
@@ -88,7 +80,7 @@ export function EntryEditorScreen({ navigation, route }) {
         value={entry.body}
         onChangeText={changeBody}
         lengthLimit={entry.body.length > COUNTER_THRESHOLD ? BODY_LIMIT : undefined}
-        error={isSubmitted ? getBodyError() : undefined}
+        error={save.fieldErrors.body}
         hint={draft.error ? undefined : "If you leave, your draft stays on this phone."}
         style={{ minHeight: height * INPUT_HEIGHT_FRACTION, lineHeight: 24 }}
       />

@@ -3,16 +3,13 @@ import Trash from "lucide-react-native/icons/trash";
 import { useState } from "react";
 import { View } from "react-native";
 
+import { DeleteRowSheet } from "../../components/forms/DeleteRowSheet";
 import { Button, IconButton } from "../../components/ui/Button";
 import { Card } from "../../components/ui/Card";
 import { Notice } from "../../components/ui/Notice";
 import { Screen } from "../../components/ui/Screen";
-import { ConfirmSheet } from "../../components/ui/Sheet";
 import { Text } from "../../components/ui/Text";
-import { showErrorToast, showToast } from "../../components/ui/Toast";
-import { useServices } from "../../context/ServicesContext";
 import { formatEntryTime, getEntryDraftKey } from "../../entities/journal";
-import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useDrafts } from "../../hooks/useDraft";
 import { useRow } from "../../hooks/useRows";
 import { MissingEntryScreen } from "./MissingEntryScreen";
@@ -20,20 +17,9 @@ import { PromptPanel } from "./PromptPanel";
 
 export function EntryScreen({ navigation, route }) {
   const { entryId } = route.params;
-  const { store, drafts } = useServices();
   const entry = useRow("journal_entries", entryId);
   const hasDraft = useDrafts(getEntryDraftKey(entryId)).length > 0;
   const [isConfirming, setIsConfirming] = useState(false);
-
-  const deleteEntry = useAsyncAction(
-    async () => {
-      await store.deleteRow("journal_entries", entryId);
-      if (navigation.isFocused()) navigation.goBack();
-      showToast("Entry deleted");
-      await drafts.removeValue(getEntryDraftKey(entryId));
-    },
-    { onError: showErrorToast },
-  );
 
   if (!entry) return <MissingEntryScreen />;
 
@@ -54,15 +40,14 @@ export function EntryScreen({ navigation, route }) {
       <Card>
         <Text selectable>{entry.body}</Text>
       </Card>
-      <ConfirmSheet
+      <DeleteRowSheet
         isOpen={isConfirming}
         title="Delete this entry?"
         message="It goes from all your devices. You can’t undo this."
-        confirmLabel="Delete"
-        cancelLabel="Keep it"
-        isDestructive
-        isLoading={deleteEntry.isPending}
-        onConfirm={deleteEntry.run}
+        table="journal_entries"
+        rowId={entryId}
+        draftKey={getEntryDraftKey(entryId)}
+        successMessage="Entry deleted"
         onClose={() => setIsConfirming(false)}
       />
     </Screen>

@@ -1,17 +1,17 @@
 import { useState } from "react";
 import { AccessibilityInfo, Keyboard } from "react-native";
 
-import { Button } from "../../components/ui/Button";
+import { SaveFooter } from "../../components/forms/SaveFooter";
+import { useDraftSave } from "../../components/forms/useDraftSave";
 import { DraftNotice } from "../../components/ui/DraftNotice";
 import { Field } from "../../components/ui/Field";
 import { Intro } from "../../components/ui/Intro";
-import { ErrorNotice, Notice } from "../../components/ui/Notice";
+import { Notice } from "../../components/ui/Notice";
 import { Screen } from "../../components/ui/Screen";
 import { Slider } from "../../components/ui/Slider";
 import { StepProgress } from "../../components/ui/StepProgress";
 import { Text } from "../../components/ui/Text";
 import { TextField } from "../../components/ui/TextField";
-import { showToast } from "../../components/ui/Toast";
 import { useServices } from "../../context/ServicesContext";
 import { getFieldErrorMessage } from "../../entities/errorMessages";
 import { THOUGHT_CHECK_DRAFT_KEY } from "../../entities/journal";
@@ -24,7 +24,6 @@ import {
   THOUGHT_CHECK_STEPS,
   THOUGHT_CHECK_TITLE,
 } from "../../entities/thoughtCheck";
-import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useDraft } from "../../hooks/useDraft";
 import { ThinkingTrapList } from "./ThinkingTrapList";
 
@@ -44,7 +43,7 @@ function BeliefField({ label, value, onChange }) {
 }
 
 export function ThoughtCheckScreen({ navigation }) {
-  const { store, platform, clock } = useServices();
+  const { store, clock } = useServices();
   const draft = useDraft(THOUGHT_CHECK_DRAFT_KEY, EMPTY_THOUGHT_CHECK);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [hasChangedStep, setHasChangedStep] = useState(false);
@@ -65,13 +64,10 @@ export function ThoughtCheckScreen({ navigation }) {
     AccessibilityInfo.announceForAccessibility(THOUGHT_CHECK_STEPS[index].question);
   }
 
-  const save = useAsyncAction(async () => {
-    const body = formatThoughtCheck(answers);
-    const entry = await store.saveRow("journal_entries", { prompt: THOUGHT_CHECK_TITLE, body });
-    platform.haptics.playSuccess();
-    showToast("Saved to your journal");
-    if (navigation.isFocused()) navigation.replace("JournalEntry", { entryId: entry.id });
-    await draft.clearDraft();
+  const save = useDraftSave(draft, {
+    saveRow: () => store.saveRow("journal_entries", { prompt: THOUGHT_CHECK_TITLE, body: formatThoughtCheck(answers) }),
+    successMessage: "Saved to your journal",
+    closeEditor: (entry) => navigation.replace("JournalEntry", { entryId: entry.id }),
   });
 
   function submitStep() {
@@ -80,19 +76,13 @@ export function ThoughtCheckScreen({ navigation }) {
     else goToStep(stepIndex + 1);
   }
 
-  const footer = (
-    <>
-      <ErrorNotice error={save.error ?? draft.error} />
-      <Button label={isLastStep ? "Save to my journal" : "Next"} isLoading={save.isPending} onPress={submitStep} />
-    </>
-  );
   return (
     <Screen
       // The key returns each step to the top of the page.
       key={stepIndex}
       title={THOUGHT_CHECK_TITLE}
       onBack={stepIndex > 0 ? () => goToStep(stepIndex - 1) : undefined}
-      footer={footer}
+      footer={<SaveFooter label={isLastStep ? "Save to my journal" : "Next"} save={save} onPress={submitStep} />}
     >
       {!hasChangedStep && <DraftNotice draft={draft} />}
       <StepProgress stepIndex={stepIndex} stepCount={THOUGHT_CHECK_STEPS.length} />

@@ -42,5 +42,9 @@ export function useIsSavedOffline(item) {
 /** Returns the function that opens an item. It pushes, since one item can lead to another. */
 export function useOpenItem() {
   const navigation = useNavigation();
-  return (item) => navigation.push(item.type === "strategy" ? "Strategy" : "LibraryItem", { itemId: item.id });
+  return (item) => {
+    // The first of two quick taps takes the focus away, so the second opens no copy.
+    if (!navigation.isFocused()) return;
+    navigation.push(item.type === "strategy" ? "Strategy" : "LibraryItem", { itemId: item.id });
+  };
 }

@@ -2,35 +2,22 @@ import Pencil from "lucide-react-native/icons/pencil";
 import { useState } from "react";
 import { View } from "react-native";
 
+import { DeleteRowSheet } from "../../components/forms/DeleteRowSheet";
 import { MoodFace } from "../../components/mood/MoodFace";
 import { Button } from "../../components/ui/Button";
 import { ListRow } from "../../components/ui/ListRow";
-import { ConfirmSheet, Sheet } from "../../components/ui/Sheet";
+import { Sheet } from "../../components/ui/Sheet";
 import { Text } from "../../components/ui/Text";
-import { showErrorToast, showToast } from "../../components/ui/Toast";
 import { WorryAvatar } from "../../components/worries/WorryAvatar";
-import { useServices } from "../../context/ServicesContext";
 import { formatEntryDay, getMoodDraftKey, MOOD_LABELS } from "../../entities/moods";
 import { getMoodDateError } from "../../entities/rowSchemas";
-import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useRow } from "../../hooks/useRows";
 
 /** Mount it to open it. An entry can always be deleted, but edited only while its day can be filled in. */
 export function EntrySheet({ entry, today, onEdit, onClose }) {
-  const { store, drafts } = useServices();
   const worry = useRow("worries", entry.worry_id);
   const [isConfirming, setIsConfirming] = useState(false);
   const isEditable = !getMoodDateError(entry.logged_for, today);
-
-  const deleteEntry = useAsyncAction(
-    async () => {
-      await store.deleteRow("mood_entries", entry.id);
-      onClose();
-      showToast("Check-in deleted");
-      await drafts.removeValue(getMoodDraftKey(entry.logged_for));
-    },
-    { onError: showErrorToast },
-  );
 
   return (
     <>
@@ -54,15 +41,15 @@ export function EntrySheet({ entry, today, onEdit, onClose }) {
         {isEditable && <Button icon={Pencil} label="Edit check-in" onPress={onEdit} />}
         <Button variant="link" isCompact label="Delete check-in" onPress={() => setIsConfirming(true)} />
       </Sheet>
-      <ConfirmSheet
+      <DeleteRowSheet
         isOpen={isConfirming}
         title="Delete this check-in?"
         message="Its words and note go too, on all your devices. You can’t undo this."
-        confirmLabel="Delete"
-        cancelLabel="Keep it"
-        isDestructive
-        isLoading={deleteEntry.isPending}
-        onConfirm={deleteEntry.run}
+        table="mood_entries"
+        rowId={entry.id}
+        draftKey={getMoodDraftKey(entry.logged_for)}
+        successMessage="Check-in deleted"
+        onDeleted={onClose}
         onClose={() => setIsConfirming(false)}
       />
     </>

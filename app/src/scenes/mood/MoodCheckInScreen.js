@@ -1,7 +1,8 @@
 import { useState } from "react";
 
+import { SaveFooter } from "../../components/forms/SaveFooter";
+import { useDraftSave } from "../../components/forms/useDraftSave";
 import { MoodPicker } from "../../components/mood/MoodPicker";
-import { Button } from "../../components/ui/Button";
 import { Card } from "../../components/ui/Card";
 import { DraftNotice } from "../../components/ui/DraftNotice";
 import { Field } from "../../components/ui/Field";
@@ -10,15 +11,14 @@ import { Screen } from "../../components/ui/Screen";
 import { Skeleton } from "../../components/ui/Skeleton";
 import { Stepper } from "../../components/ui/Stepper";
 import { TextField } from "../../components/ui/TextField";
-import { showToast } from "../../components/ui/Toast";
 import { useServices } from "../../context/ServicesContext";
 import { addDays } from "../../entities/days";
 import { getFieldErrorMessage } from "../../entities/errorMessages";
 import { LIMITS } from "../../entities/generated/contract";
 import { findMoodEntry, formatEntryDay, getMoodDraftKey, normaliseEmotions } from "../../entities/moods";
 import { getFieldErrors, getMoodDateError } from "../../entities/rowSchemas";
-import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useDraft } from "../../hooks/useDraft";
+import { useIsAwaitingFirstPull } from "../../hooks/useIsAwaitingFirstPull";
 import { useAreTablesLoaded, useRows } from "../../hooks/useRows";
 import { useToday } from "../../hooks/useToday";
 import { EmotionsField } from "./EmotionsField";
@@ -52,43 +52,33 @@ function DayPicker({ day, onChange }) {
   );
 }
 
+function getErrorMessages(entry) {
+  const errors = getFieldErrors("mood_entries", entry);
+  return {
+    mood: getFieldErrorMessage(errors.mood, "Pick the face that’s closest."),
+    note: getFieldErrorMessage(errors.note),
+  };
+}
+
 function CheckInForm({ day, onChangeDay, onSaved }) {
-  const { store, platform } = useServices();
+  const { store } = useServices();
   // The draft holds only the changed fields, so that it keeps edits made on another device.
   const draft = useDraft(getMoodDraftKey(day), {});
   const entry = { ...EMPTY_ENTRY, ...findMoodEntry(useRows("mood_entries"), day), ...draft.value };
-  const [isSubmitted, setIsSubmitted] = useState(false);
-  const fieldErrors = getFieldErrors("mood_entries", entry);
-  const errors = {
-    mood: getFieldErrorMessage(fieldErrors.mood, "Pick the face that’s closest."),
-    note: getFieldErrorMessage(fieldErrors.note),
-  };
-  const visibleErrors = isSubmitted ? errors : {};
   const changeField = (name) => (value) => draft.setValue((fields) => ({ ...fields, [name]: value }));
 
-  const save = useAsyncAction(async () => {
-    setIsSubmitted(true);
-    const firstError = errors.mood ?? errors.note;
-    if (firstError) return showToast(firstError, "error");
-    await store.saveRow("mood_entries", { ...draft.value, logged_for: day });
-    platform.haptics.playSuccess();
-    showToast("Check-in saved");
-    onSaved();
-    return draft.clearDraft();
+  const save = useDraftSave(draft, {
+    getErrors: () => getErrorMessages(entry),
+    saveRow: () => store.saveRow("mood_entries", { ...draft.value, logged_for: day }),
+    successMessage: "Check-in saved",
+    closeEditor: onSaved,
   });
-
-  const footer = (
-    <>
-      <ErrorNotice error={save.error ?? draft.error} />
-      <Button label="Save check-in" isLoading={save.isPending} onPress={save.run} />
-    </>
-  );
   return (
-    <Screen title={TITLE} footer={footer}>
+    <Screen title={TITLE} footer={<SaveFooter label="Save check-in" save={save} />}>
       <DraftNotice draft={draft} />
       <Card className="gap-2" style={{ paddingTop: 6, paddingBottom: 10 }}>
         <DayPicker day={day} onChange={onChangeDay} />
-        <Field error={visibleErrors.mood}>
+        <Field error={save.fieldErrors.mood}>
           <MoodPicker label="Your mood" value={entry.mood} onChange={changeField("mood")} />
         </Field>
       </Card>
@@ -101,10 +91,11 @@ function CheckInForm({ day, onChangeDay, onSaved }) {
         label="Note (optional)"
         placeholder="What’s been going on?"
         multiline
+        readOnly={save.isPending}
         value={entry.note ?? ""}
         onChangeText={changeField("note")}
         lengthLimit={LIMITS.MoodNote.maxLength}
-        error={visibleErrors.note}
+        error={save.fieldErrors.note}
       />
       <LinkedWorryField worryId={entry.worry_id} onChange={changeField("worry_id")} />
     </Screen>
@@ -116,7 +107,11 @@ export function MoodCheckInScreen({ navigation, route }) {
   const [openingDay] = useState(useToday());
   const day = route.params?.day ?? openingDay;
 
-  if (!useAreTablesLoaded("mood_entries")) {
+  const areEntriesLoaded = useAreTablesLoaded("mood_entries");
+  const isAwaitingFirstPull = useIsAwaitingFirstPull();
+
+  // A day is one row, so saving before it has arrived would replace a note written on another device.
+  if (!areEntriesLoaded || isAwaitingFirstPull) {
     return (
       <Screen title={TITLE}>
         <Skeleton heights={[148, 240, 104]} />

@@ -17,7 +17,7 @@ export function ReadinessQuizScreen({ navigation }) {
   const quiz = useReadinessQuiz({ draftKey: "readiness_quiz", firstStepIndex: 0 });
   const finish = useAsyncAction(async () => {
     await quiz.saveStage();
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
     showToast("Your plan is up to date");
     await quiz.clearProgress();
   });

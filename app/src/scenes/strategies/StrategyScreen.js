@@ -34,6 +34,11 @@ export function StrategyScreen({ navigation, route }) {
     return <StrategyStep strategy={strategy} stepIndex={stepIndex} onNext={goToNextStep} onBack={goToPreviousStep} />;
   }
   return (
-    <StrategyFeedback itemId={itemId} worryId={worryId} onBack={goToPreviousStep} onDone={() => navigation.goBack()} />
+    <StrategyFeedback
+      itemId={itemId}
+      worryId={worryId}
+      onBack={goToPreviousStep}
+      onDone={() => navigation.isFocused() && navigation.goBack()}
+    />
   );
 }

@@ -4,11 +4,11 @@ import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import Trash from "lucide-react-native/icons/trash";
 import { useState } from "react";
 
+import { DeleteRowSheet } from "../../components/forms/DeleteRowSheet";
 import { Button } from "../../components/ui/Button";
 import { Card } from "../../components/ui/Card";
 import { ListGroup, ListRow } from "../../components/ui/ListRow";
 import { Screen } from "../../components/ui/Screen";
-import { ConfirmSheet } from "../../components/ui/Sheet";
 import { Skeleton } from "../../components/ui/Skeleton";
 import { Heading, Text } from "../../components/ui/Text";
 import { showErrorToast, showToast } from "../../components/ui/Toast";
@@ -45,22 +45,11 @@ function StatusButton({ worry }) {
 
 export function WorryDetailScreen({ navigation, route }) {
   const { worryId } = route.params;
-  const { store, drafts } = useServices();
   const worry = useRow("worries", worryId);
   const ratings = useRows("worry_ratings");
   const areRatingsLoaded = useAreTablesLoaded("worry_ratings");
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
-
-  const deleteWorry = useAsyncAction(
-    async () => {
-      await store.deleteRow("worries", worryId);
-      navigation.goBack();
-      showToast("Worry deleted");
-      await drafts.removeValue(getWorryDraftKey(worryId));
-    },
-    { onError: showErrorToast },
-  );
 
   if (!worry) return <MissingWorryScreen />;
 
@@ -100,15 +89,14 @@ export function WorryDetailScreen({ navigation, route }) {
         />
       </ListGroup>
       <RatingSheet worry={worry} isOpen={openSheet === "rating"} onClose={closeSheet} />
-      <ConfirmSheet
+      <DeleteRowSheet
         isOpen={openSheet === "delete"}
         title="Delete this worry?"
         message="Its notes and history go too, on all your devices. You can’t undo this."
-        confirmLabel="Delete"
-        cancelLabel="Keep it"
-        isDestructive
-        isLoading={deleteWorry.isPending}
-        onConfirm={deleteWorry.run}
+        table="worries"
+        rowId={worryId}
+        draftKey={getWorryDraftKey(worryId)}
+        successMessage="Worry deleted"
         onClose={closeSheet}
       />
     </Screen>

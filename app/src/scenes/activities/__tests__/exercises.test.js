@@ -104,13 +104,13 @@ describe("breathing", () => {
     expect(getAnnouncements()).toEqual(["Breathe in", "Breathe out"]);
   });
 
-  it("does not announce over the help sheet", async () => {
+  it("announces no phase over the help sheet", async () => {
     await startBreathing();
 
     await pressButton("Need help now");
     await advanceSeconds(5);
 
-    expect(getAnnouncements()).toEqual(["Breathe in"]);
+    expect(getAnnouncements()).toEqual(["Breathe in", "Someone will listen"]);
   });
 
   it("ignores a change of the device's date", async () => {

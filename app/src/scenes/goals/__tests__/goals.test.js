@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
+import { deleteOnSecondDevice } from "../../../../../dev/testing/deleteOnSecondDevice";
 import { pressButton, pressControl, typeInto } from "../../../../../dev/testing/interactions";
 import { launchMemberAt } from "../../../../../dev/testing/launchMemberAt";
 import { renderApp } from "../../../../../dev/testing/renderApp";
@@ -18,7 +19,7 @@ async function openGoals(rows, localTime = THURSDAY) {
   const device = await launchMemberAt(localTime, { rows });
   await renderApp(device);
   await pressButton("Goals");
-  return { listGoals: () => device.services.store.getRows("goals") };
+  return { ...device, listGoals: () => device.services.store.getRows("goals") };
 }
 
 describe("the goal editor", () => {
@@ -71,6 +72,18 @@ describe("the goal editor", () => {
     await pressButton("Save changes");
 
     expect(listGoals()).toMatchObject([{ title: "Run", end_date: "2027-01-06" }]);
+  });
+
+  test("saves an edit as a new goal when another device deletes the goal", async () => {
+    const device = await openGoals(ROWS);
+    await pressButton(/^Walk, Movement/);
+    await pressButton("Edit goal");
+    await typeInto("Name your goal", "Run");
+    await deleteOnSecondDevice(device, "goals");
+
+    await pressButton("Save changes");
+
+    expect(device.server.listRows(device.email, "goals")).toMatchObject([{ title: "Run", area: "movement" }]);
   });
 });
 

@@ -2,7 +2,9 @@ import { act, screen } from "@testing-library/react-native";
 
 import { pressButton, pressControl, typeInto } from "../../../../../dev/testing/interactions";
 import { launchMemberAt } from "../../../../../dev/testing/launchMemberAt";
-import { renderApp } from "../../../../../dev/testing/renderApp";
+import { mountApp, renderApp } from "../../../../../dev/testing/renderApp";
+import { launchDevice, TEST_PASSWORD } from "../../../../../dev/testing/testDevice";
+import { leaveUnanswered } from "../../../../../dev/testing/unansweredRequest";
 
 const NOW = "2026-01-11T18:00";
 
@@ -28,6 +30,18 @@ test("saves today's mood with one tap, and then offers the rest", async () => {
   expect(services.store.getRows("mood_entries")).toMatchObject([{ logged_for: "2026-01-11", mood: 4 }]);
   await pressButton("Saved. Add words or a note");
   expect(screen.getByText("Any words that fit?")).toBeOnTheScreen();
+});
+
+test("offers no face on a new device until today's entry has arrived", async () => {
+  const { server, email } = await launchMemberAt(NOW);
+  const fetch = (request) => (request.url.endsWith("/sync") ? leaveUnanswered(request) : server.fetch(request));
+  const { services } = await launchDevice({ server, fetch });
+  await services.auth.logIn({ email, password: TEST_PASSWORD });
+
+  await mountApp({ services });
+
+  expect(screen.getByText("Level 1")).toBeOnTheScreen();
+  expect(screen.queryByRole("radio", { name: "Good" })).toBeNull();
 });
 
 test("keeps the words and the note when the face changes", async () => {

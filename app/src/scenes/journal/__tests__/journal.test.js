@@ -1,5 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 
+import { deleteOnSecondDevice } from "../../../../../dev/testing/deleteOnSecondDevice";
 import { pressButton, pressControl, typeInto } from "../../../../../dev/testing/interactions";
 import { openActivity } from "../../../../../dev/testing/openActivity";
 import { launchSignedInDevice } from "../../../../../dev/testing/testDevice";
@@ -163,10 +164,7 @@ describe("a stored entry", () => {
   it("is saved as a new entry when another device deletes it during an edit", async () => {
     const device = await openStoredEntryEditor("Rainy day");
     await typeInto("Your entry", "Rainy day, then sun");
-    const otherDevice = await launchSignedInDevice({ server: device.server });
-    await otherDevice.services.store.deleteRow("journal_entries", getEntries(device)[0].id);
-    await otherDevice.services.sync.syncNow();
-    await act(() => device.services.sync.syncNow());
+    await deleteOnSecondDevice(device, "journal_entries");
 
     await pressButton("Save entry");
     await act(() => device.services.sync.syncNow());

@@ -1,8 +1,9 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 
+import { deleteOnSecondDevice } from "../../../../../dev/testing/deleteOnSecondDevice";
 import { pressButton, pressControl, setSlider, typeInto } from "../../../../../dev/testing/interactions";
 import { renderApp } from "../../../../../dev/testing/renderApp";
-import { createWorryFields, launchSignedInDevice } from "../../../../../dev/testing/testDevice";
+import { createWorryFields, launchSignedInDevice, TEST_EMAIL } from "../../../../../dev/testing/testDevice";
 
 async function openEditor(device) {
   await renderApp(device);
@@ -62,6 +63,26 @@ describe("the editor", () => {
     await pressButton("Edit worry");
     await pressButton("Back");
     expect(getWorry().notes).toBe("Maths on Monday");
+  });
+});
+
+describe("an edit of a worry that another device deletes", () => {
+  async function typeNotesAndPullDelete() {
+    const device = await openStoredWorry();
+    await pressButton("Edit worry");
+    await typeInto("Notes (optional)", "Maths on Monday");
+    await deleteOnSecondDevice(device, "worries");
+    return device;
+  }
+
+  it("is saved as a new worry", async () => {
+    const { server } = await typeNotesAndPullDelete();
+    await pressButton("Save changes");
+    await waitFor(() =>
+      expect(server.listRows(TEST_EMAIL, "worries")).toMatchObject([
+        { title: "Exam stress", notes: "Maths on Monday" },
+      ]),
+    );
   });
 });
 
