@@ -8,7 +8,7 @@ const RETRY_INTERVAL_MS = 15_000;
 /** Caching is best effort: on a full disk the library still works online, and loses none of the member's data. */
 const ignoreCacheFailure = () => null;
 
-/** The library and the quest templates, cached for offline use between `enable` and `disable`. See docs/library.md. */
+/** The library and the quest templates, cached for offline use between `enable` and `disable`. See docs/features.md. */
 export function createContentService({ api, storage, store, platform: { files, network, appState } }) {
   const itemList = createCachedList({ api, storage, path: "/content-items", onChange: removeWithdrawnItems });
   const questTemplateList = createCachedList({ api, storage, path: "/quest-templates" });

@@ -3,7 +3,7 @@ import { createSerialQueue } from "../storage/serialQueue";
 
 /**
  * Keeps the system's schedule equal to the profile's `reminder_time`, on a device that has the permission.
- * `state` holds `scheduledTime`: "HH:MM", or null while this device has no reminder. See docs/daily-plan.md.
+ * `state` holds `scheduledTime`: "HH:MM", or null while this device has no reminder. See docs/features.md.
  */
 export function createReminderService({ store, platform: { notifier, appState } }) {
   const state = createStore(() => ({ scheduledTime: null }));
