@@ -77,6 +77,12 @@ const lucideRootImport = {
   message: "Import lucide-react-native/icons/<name>. The package root adds every icon to the bundle.",
 };
 
+const concurrentRenderingImport = {
+  name: "react",
+  importNames: ["startTransition", "useDeferredValue", "useTransition"],
+  message: "FlashList mutates its layouts during render, and throws when a render with new data is interrupted.",
+};
+
 module.exports = defineConfig([
   globalIgnores([
     "**/build/",
@@ -111,7 +117,7 @@ module.exports = defineConfig([
         "error",
         { basePath: __dirname, zones: [...layerZones, ...sceneZones, ...boundaryZones] },
       ],
-      "no-restricted-imports": ["error", { paths: [lucideRootImport] }],
+      "no-restricted-imports": ["error", { paths: [lucideRootImport, concurrentRenderingImport] }],
       "no-restricted-globals": [
         "error",
         ...Object.keys(globals.browser)

@@ -1,5 +1,5 @@
 import Plus from "lucide-react-native/icons/plus";
-import { useDeferredValue, useMemo, useState } from "react";
+import { useMemo, useState } from "react";
 
 import { PromptCard } from "../../components/journal/PromptCard";
 import { SyncStatus } from "../../components/sync/SyncStatus";
@@ -52,7 +52,7 @@ function SearchSummary({ matchCount }) {
 export function JournalScreen({ navigation }) {
   const storedEntries = useRows("journal_entries");
   const [typedQuery, setTypedQuery] = useState("");
-  const query = useDeferredValue(typedQuery.trim());
+  const query = typedQuery.trim();
   const entries = useMemo(() => sortNewestFirst(storedEntries, (entry) => entry.created_at), [storedEntries]);
   const matches = useMemo(() => searchEntries(entries, query), [entries, query]);
   const rows = useMemo(() => insertMonthHeadings(matches), [matches]);
