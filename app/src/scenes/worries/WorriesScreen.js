@@ -1,19 +1,21 @@
 import Plus from "lucide-react-native/icons/plus";
 import Sparkles from "lucide-react-native/icons/sparkles";
 import { useState } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { SyncStatus } from "../../components/sync/SyncStatus";
 import { Button } from "../../components/ui/Button";
 import { EmptyState } from "../../components/ui/EmptyState";
 import { ListRow } from "../../components/ui/ListRow";
+import { ContentColumn } from "../../components/ui/ScreenBody";
 import { SegmentedControl } from "../../components/ui/SegmentedControl";
 import { Skeleton } from "../../components/ui/Skeleton";
 import { TabScreen } from "../../components/ui/TabScreen";
 import { selectWorries } from "../../entities/worries";
 import { useIsAwaitingFirstPull } from "../../hooks/useIsAwaitingFirstPull";
 import { useRows } from "../../hooks/useRows";
-import { WorryRow } from "./WorryRow";
+import { GUTTER, MAX_CONTENT_WIDTH } from "../../styles/tokens";
+import { WorryCardRow } from "./WorryCardRow";
 
 const STATUS_OPTIONS = [
   { value: "active", label: "Active" },
@@ -31,9 +33,41 @@ const EMPTY_LIST_TEXTS = {
 const FIRST_WORRY_AVATAR = { shape: "cloud", colour: "lilac", eyes: "dots", mouth: "open" };
 const RESTING_AVATAR = { shape: "drop", colour: "mint", eyes: "calm", mouth: "smile" };
 
+/** The width that a card needs at the default text size. */
+const MIN_CARD_WIDTH = 140;
+const MAX_COLUMN_COUNT = 3;
+
+function useColumnCount() {
+  const { width, fontScale } = useWindowDimensions();
+  const gridWidth = Math.min(width, MAX_CONTENT_WIDTH) - 2 * GUTTER;
+  const fittingCount = Math.floor(gridWidth / (MIN_CARD_WIDTH * Math.max(fontScale, 1)));
+  return Math.min(Math.max(fittingCount, 1), MAX_COLUMN_COUNT);
+}
+
+function splitIntoRows(worries, columnCount) {
+  return Array.from({ length: Math.ceil(worries.length / columnCount) }, (_, rowIndex) =>
+    worries.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
+  );
+}
+
+function HelpfulStrategiesLink({ onPress }) {
+  return (
+    <ContentColumn className="pb-4 pt-1.5">
+      <ListRow
+        isCard
+        icon={Sparkles}
+        colour="sun"
+        title="What works for me"
+        subtitle="Things that have helped"
+        onPress={onPress}
+      />
+    </ContentColumn>
+  );
+}
+
 function NoWorries({ onCreate }) {
   const isAwaitingFirstPull = useIsAwaitingFirstPull();
-  if (isAwaitingFirstPull) return <Skeleton heights={[100, 100, 100]} />;
+  if (isAwaitingFirstPull) return <Skeleton heights={[44, 220, 220]} />;
   return (
     <View className="grow justify-center">
       <EmptyState
@@ -51,7 +85,9 @@ export function WorriesScreen({ navigation }) {
   const allWorries = useRows("worries");
   const [status, setStatus] = useState("active");
   const worries = selectWorries(allWorries, status);
+  const columnCount = useColumnCount();
   const openEditor = () => navigation.navigate("WorryEditor");
+  const openWorry = ({ id }) => navigation.navigate("WorryDetail", { worryId: id });
   const headerProps = { title: "Your worries", subtitle: "Name it, face it, shrink it" };
 
   if (allWorries.length === 0) {
@@ -65,24 +101,15 @@ export function WorriesScreen({ navigation }) {
   return (
     <TabScreen
       {...headerProps}
+      headerContent={<Button isCompact variant="secondary" label="Make a worry" icon={Plus} onPress={openEditor} />}
       list={{
-        data: worries,
-        keyExtractor: ({ id }) => id,
-        renderItem: ({ item }) => (
-          <WorryRow worry={item} onPress={() => navigation.navigate("WorryDetail", { worryId: item.id })} />
-        ),
+        data: splitIntoRows(worries, columnCount),
+        keyExtractor: ([firstWorry]) => firstWorry.id,
+        renderItem: ({ item }) => <WorryCardRow worries={item} columnCount={columnCount} onOpen={openWorry} />,
+        ListFooterComponent: <HelpfulStrategiesLink onPress={() => navigation.navigate("HelpfulStrategies")} />,
       }}
     >
       <SyncStatus />
-      <Button label="Make a worry" icon={Plus} onPress={openEditor} />
-      <ListRow
-        isCard
-        icon={Sparkles}
-        colour="sun"
-        title="What works for me"
-        subtitle="The things that have helped you"
-        onPress={() => navigation.navigate("HelpfulStrategies")}
-      />
       <SegmentedControl label="Worries to show" options={STATUS_OPTIONS} value={status} onChange={setStatus} />
       {worries.length === 0 && <EmptyState avatar={RESTING_AVATAR} {...EMPTY_LIST_TEXTS[status]} />}
     </TabScreen>
