@@ -4,12 +4,11 @@ import Svg, { Circle, Line, Path, Text as SvgText } from "react-native-svg";
 
 import { useTheme } from "../../context/ThemeContext";
 import { fonts } from "../../styles/tokens";
-import { createAreaPath, createCurvePath, splitAtGaps } from "./curve";
+import { createAreaPath, createCurvePath, getGroupMeans, splitAtGaps } from "./curve";
 
 const PADDING = { top: 14, right: 16, bottom: 34, left: 36 };
 const MAX_POINT_RADIUS = 5;
 const MIN_POINT_RADIUS = 2;
-const MAX_CURVE_POINT_COUNT = 60;
 
 function CurveMarks({ segment, baselineY, radius }) {
   const { colours } = useTheme();
@@ -24,23 +23,39 @@ function CurveMarks({ segment, baselineY, radius }) {
   );
 }
 
-function BarMarks({ segment, baselineY, radius }) {
+function TrendMarks({ positions, groupSize, radius }) {
   const { colours } = useTheme();
-  const path = segment.map(({ x, y }) => `M${x} ${baselineY}V${y}`).join("");
-  return <Path d={path} stroke={colours.chart} strokeWidth={radius} strokeLinecap="round" />;
+  const dotProps = { r: radius + 0.5, stroke: colours.inputBorder, strokeWidth: 0.6 };
+  return (
+    <>
+      {positions.filter(Boolean).map(({ x, y, fill = colours.card }) => (
+        <Circle key={x} cx={x} cy={y} fill={fill} {...dotProps} />
+      ))}
+      {splitAtGaps(getGroupMeans(positions, groupSize)).map((segment) => (
+        <Path
+          key={segment[0].x}
+          d={createCurvePath(segment)}
+          fill="none"
+          stroke={colours.chart}
+          strokeWidth={3}
+          strokeLinecap="round"
+        />
+      ))}
+    </>
+  );
 }
 
 /**
- * A line through evenly spaced values. A null value is a gap in the line. Above 60 values, where a line would be
- * unreadable, each value is a thin bar.
+ * A line through evenly spaced values. A null value is a gap in the line.
  *
  * @param {object} props
  * @param {string} props.label text equivalent of the whole chart
  * @param {{value: number | null, label?: string, fill?: string}[]} props.points `label` is drawn on the x axis
  * @param {number[]} props.ticks values that get a grid line; the first and last are the bounds of the y axis
+ * @param {number} [props.trendGroupSize] draws each value as a dot, and the line through the means of this many values
  * @param {(value: number) => import("react").ReactNode} [props.renderTick] a 20 pt view in place of the tick's number
  */
-export function LineChart({ label, points, ticks, renderTick, height = 140 }) {
+export function LineChart({ label, points, ticks, renderTick, trendGroupSize, height = 140 }) {
   const { colours } = useTheme();
   const [width, setWidth] = useState(0);
   const plotWidth = width - PADDING.left - PADDING.right;
@@ -50,10 +65,9 @@ export function LineChart({ label, points, ticks, renderTick, height = 140 }) {
   const getX = (index) => PADDING.left + plotWidth * (points.length === 1 ? 0.5 : index / (points.length - 1));
   const getY = (value) => plotBottom - ((value - minimum) / (maximum - minimum)) * (plotBottom - PADDING.top);
   const radius = Math.min(MAX_POINT_RADIUS, Math.max(MIN_POINT_RADIUS, plotWidth / points.length / 2.6));
-  const segments = splitAtGaps(
-    points.map(({ value, fill }, index) => (value === null ? null : { x: getX(index), y: getY(value), fill })),
+  const positions = points.map(({ value, fill }, index) =>
+    value === null ? null : { x: getX(index), y: getY(value), fill },
   );
-  const Marks = points.length > MAX_CURVE_POINT_COUNT ? BarMarks : CurveMarks;
   const axisTextProps = { fill: colours.muted, fontFamily: fonts.regular, fontSize: 12, textAnchor: "middle" };
 
   return (
@@ -83,9 +97,13 @@ export function LineChart({ label, points, ticks, renderTick, height = 140 }) {
               )}
             </Fragment>
           ))}
-          {segments.map((segment) => (
-            <Marks key={segment[0].x} segment={segment} baselineY={plotBottom + 6} radius={radius} />
-          ))}
+          {trendGroupSize ? (
+            <TrendMarks positions={positions} groupSize={trendGroupSize} radius={radius} />
+          ) : (
+            splitAtGaps(positions).map((segment) => (
+              <CurveMarks key={segment[0].x} segment={segment} baselineY={plotBottom + 6} radius={radius} />
+            ))
+          )}
           {points.map(
             (point, index) =>
               point.label && (

@@ -9,6 +9,15 @@ export function splitAtGaps(points) {
   return segments;
 }
 
+/** The mean position of each `groupSize` consecutive `points`, or null for a group that holds only nulls. */
+export function getGroupMeans(points, groupSize) {
+  return Array.from({ length: Math.ceil(points.length / groupSize) }, (_, groupIndex) => {
+    const group = points.slice(groupIndex * groupSize, (groupIndex + 1) * groupSize).filter(Boolean);
+    const getMean = (axis) => group.reduce((sum, point) => sum + point[axis], 0) / group.length;
+    return group.length > 0 ? { x: getMean("x"), y: getMean("y") } : null;
+  });
+}
+
 /** A smooth SVG path through `points`. Its tangent is horizontal at each point, so it never overshoots a value. */
 export function createCurvePath(points) {
   return points

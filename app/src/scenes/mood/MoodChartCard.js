@@ -10,6 +10,8 @@ import { moodColours } from "../../styles/tokens";
 
 const WEEK_DAY_COUNT = 7;
 const DATE_LABEL_COUNT = 4;
+/** Above this many days, a line through every check-in is unreadable. */
+const MAX_DAILY_LINE_DAY_COUNT = 60;
 
 /** Date labels count back from today, so that today always has one. */
 function getAxisLabel(day, index, dayCount) {
@@ -32,6 +34,7 @@ function describeSeries(series, loggedDays) {
 export function MoodChartCard({ entries, today, dayCount }) {
   const series = getMoodSeries(entries, today, dayCount);
   const loggedDays = series.filter(({ mood }) => mood !== null);
+  const isWeekly = dayCount > MAX_DAILY_LINE_DAY_COUNT;
   const points = series.map(({ day, mood }, index) => ({
     value: mood,
     fill: moodColours[mood],
@@ -44,6 +47,7 @@ export function MoodChartCard({ entries, today, dayCount }) {
         points={points}
         ticks={MOOD_VALUES}
         renderTick={(mood) => <MoodFace mood={mood} size={20} />}
+        trendGroupSize={isWeekly ? WEEK_DAY_COUNT : undefined}
         height={176}
       />
       <Text variant="caption" tone="muted" className="text-center">
@@ -51,6 +55,11 @@ export function MoodChartCard({ entries, today, dayCount }) {
           ? `${formatCount(loggedDays.length, "check-in")} · average ${getMeanMood(loggedDays).toFixed(1)} out of 5`
           : `No check-ins in the last ${dayCount} days, and that’s okay.`}
       </Text>
+      {isWeekly && loggedDays.length > 0 && (
+        <Text variant="small" tone="muted" className="-mt-1.5 text-center">
+          Dots are days. The line is each week’s average.
+        </Text>
+      )}
     </Card>
   );
 }

@@ -25,11 +25,12 @@ import { WeekdayCard } from "./WeekdayCard";
 
 const RANGE_OPTIONS = [7, 30, 90].map((dayCount) => ({ value: dayCount, label: `${dayCount} days` }));
 const SUMMARY_DAY_COUNT = 30;
+const DEFAULT_SUBTITLE = "See how your days add up";
 const EMPTY_AVATAR = { shape: "drop", colour: "sun", eyes: "dots", mouth: "smile" };
 
 function getSubtitle(entries, today) {
   const entryCount = selectRecentEntries(entries, today, SUMMARY_DAY_COUNT).length;
-  if (entryCount === 0) return "See how your days add up";
+  if (entryCount === 0) return DEFAULT_SUBTITLE;
   return `You checked in on ${entryCount} of the last ${SUMMARY_DAY_COUNT} days`;
 }
 
@@ -83,7 +84,7 @@ export function MoodScreen({ navigation }) {
 
   if (!areEntriesLoaded || isAwaitingFirstPull) {
     return (
-      <TabScreen title="Your mood">
+      <TabScreen title="Your mood" subtitle={DEFAULT_SUBTITLE}>
         <Skeleton heights={[44, 204, 164]} />
       </TabScreen>
     );
@@ -104,13 +105,15 @@ export function MoodScreen({ navigation }) {
         />
       ))}
       {entries.length === 0 ? (
-        <EmptyState
-          avatar={EMPTY_AVATAR}
-          title="No check-ins yet"
-          message="One tap a day is enough. After a few days, your patterns start to show here."
-          actionLabel="Check in now"
-          onAction={() => openCheckIn(today)}
-        />
+        <View className="grow justify-center">
+          <EmptyState
+            avatar={EMPTY_AVATAR}
+            title="No check-ins yet"
+            message="One tap a day is enough. After a few days, your patterns start to show here."
+            actionLabel="Check in now"
+            onAction={() => openCheckIn(today)}
+          />
+        </View>
       ) : (
         <>
           <TodayRow entry={findMoodEntry(entries, today)} onPress={() => openCheckIn(today)} />
