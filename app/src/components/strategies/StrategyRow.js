@@ -8,7 +8,7 @@ import { getStrategyTile } from "./strategyIcons";
 export function StrategyRow({ strategy, worryId }) {
   const navigation = useNavigation();
   const duration = formatMinutes(strategy.duration_s);
-  const timesText = strategy.helpfulCount === 1 ? "once" : `${strategy.helpfulCount} times`;
+  const timesText = { 1: "once", 2: "twice" }[strategy.helpfulCount] ?? `${strategy.helpfulCount} times`;
   return (
     <ListRow
       isCard

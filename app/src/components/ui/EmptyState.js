@@ -7,7 +7,7 @@ import { Button } from "./Button";
 import { Text } from "./Text";
 
 const DEFAULT_AVATAR = { shape: "blob", colour: "mint", eyes: "dots", mouth: "smile" };
-const ERROR_AVATAR = { shape: "cloud", colour: "slate", eyes: "tired", mouth: "flat" };
+const ERROR_AVATAR = { shape: "cloud", colour: "slate", eyes: "dots", mouth: "wavy" };
 
 /** An illustration, one sentence and one action. */
 export function EmptyState({ avatar = DEFAULT_AVATAR, title, message, actionLabel, actionIcon, onAction }) {

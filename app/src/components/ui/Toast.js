@@ -10,7 +10,7 @@ import { MAX_CONTENT_WIDTH } from "../../styles/tokens";
 import { Notice } from "./Notice";
 
 /** Toasts appear below the header row, so they never cover "Need help now". */
-const HEADER_CLEARANCE = 68;
+const HEADER_CLEARANCE = 76;
 
 function createRenderer(kind, icon) {
   return function renderToast({ text1, isVisible }) {

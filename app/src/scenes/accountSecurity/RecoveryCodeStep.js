@@ -78,6 +78,7 @@ export function RecoveryCodeStep({ recoveryCode }) {
         message="We can’t show this code again. With your password and inbox, you can get a new one."
         confirmLabel="Leave"
         cancelLabel="Show the code"
+        isDestructive
         onConfirm={leaveScreen}
         onClose={() => setIsConfirmingLeave(false)}
       />

@@ -3,15 +3,20 @@ import { useState } from "react";
 
 import { ProfileFields, useProfileForm } from "../../components/account/ProfileFields";
 import { EmailField, INVALID_EMAIL_MESSAGE } from "../../components/ui/CredentialFields";
+import { Intro } from "../../components/ui/Intro";
 import { Notice } from "../../components/ui/Notice";
 import { Screen } from "../../components/ui/Screen";
 import { SubmitFooter } from "../../components/ui/SubmitFooter";
 import { useServices } from "../../context/ServicesContext";
 import { isValidEmail, normaliseEmail } from "../../entities/credentials";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
+import { useIsShortWindow } from "../../hooks/useIsShortWindow";
+
+const AVATAR = { shape: "fuzzy", colour: "apricot", eyes: "dots", mouth: "smile" };
 
 export function CreateAccountScreen({ navigation }) {
   const { auth } = useServices();
+  const isShortWindow = useIsShortWindow();
   const profileForm = useProfileForm();
   const [email, setEmail] = useState("");
   const [isSubmitted, setIsSubmitted] = useState(false);
@@ -26,6 +31,7 @@ export function CreateAccountScreen({ navigation }) {
 
   return (
     <Screen title="Create account" footer={<SubmitFooter label="Send my code" action={submit} />}>
+      {!isShortWindow && <Intro avatar={AVATAR} title="Glad you’re here" message="Three quick things and you’re in." />}
       <ProfileFields form={profileForm} isSubmitted={isSubmitted} />
       <EmailField
         hint="We’ll send a code. The e-mail says nothing about feelings."

@@ -10,13 +10,16 @@ import { ContentColumn } from "../../components/ui/ScreenBody";
 import { Heading, Text } from "../../components/ui/Text";
 import { useTheme } from "../../context/ThemeContext";
 import { useAuth } from "../../hooks/useAuth";
+import { useIsShortWindow } from "../../hooks/useIsShortWindow";
 
 const SIGNED_OUT_MESSAGES = {
   session_expired: "You’ve been signed out. Sign in again and everything will be where you left it.",
   account_deleted: "Your account has been deleted, and this phone has been cleared.",
 };
 
-function WelcomeIllustration() {
+const SIDE_AVATAR_OVERLAP = 68;
+
+function WelcomeIllustration({ scale }) {
   const { colours } = useTheme();
   const avatarProps = { scribbleTone: "white", isAnimated: true };
   return (
@@ -27,27 +30,27 @@ function WelcomeIllustration() {
         </Svg>
       </View>
       <View className="flex-row items-end justify-center">
-        <View className="-mr-14 mb-1">
+        <View className="mb-1" style={{ marginRight: -SIDE_AVATAR_OVERLAP * scale }}>
           <Avatar
             avatar={{ shape: "cloud", colour: "lilac", eyes: "tired", mouth: "frown" }}
             intensity={6}
-            size={160}
+            size={160 * scale}
             {...avatarProps}
           />
         </View>
-        <View className="z-10 -mb-1 -mx-3">
+        <View className="z-10 -mb-1">
           <Avatar
             avatar={{ shape: "spiky", colour: "apricot", eyes: "wide", mouth: "wavy" }}
             intensity={10}
-            size={224}
+            size={224 * scale}
             {...avatarProps}
           />
         </View>
-        <View className="-ml-14 mb-1">
+        <View className="mb-1" style={{ marginLeft: -SIDE_AVATAR_OVERLAP * scale }}>
           <Avatar
             avatar={{ shape: "drop", colour: "mint", eyes: "calm", mouth: "smile" }}
             intensity={2}
-            size={172}
+            size={172 * scale}
             {...avatarProps}
           />
         </View>
@@ -58,6 +61,7 @@ function WelcomeIllustration() {
 
 export function WelcomeScreen({ navigation }) {
   const insets = useSafeAreaInsets();
+  const isShortWindow = useIsShortWindow();
   const signedOutMessage = SIGNED_OUT_MESSAGES[useAuth().signedOutReason];
   return (
     <View className="flex-1 bg-background">
@@ -70,13 +74,16 @@ export function WelcomeScreen({ navigation }) {
         </Text>
         <HelpPill />
       </View>
-      <ScrollView bounces={false} contentContainerStyle={{ flexGrow: 1, paddingBottom: insets.bottom + 24 }}>
-        <WelcomeIllustration />
-        <ContentColumn maxWidth={440} className="grow justify-center gap-3 pt-6">
-          <Heading variant="display" maxFontSizeMultiplier={1.4} className="text-center">
+      <ScrollView
+        bounces={false}
+        contentContainerStyle={{ flexGrow: 1, paddingBottom: insets.bottom + (isShortWindow ? 12 : 24) }}
+      >
+        <WelcomeIllustration scale={isShortWindow ? 0.62 : 1} />
+        <ContentColumn maxWidth={440} className={`grow justify-center gap-3 ${isShortWindow ? "pt-1" : "pt-6"}`}>
+          <Heading variant={isShortWindow ? "title" : "display"} maxFontSizeMultiplier={1.4} className="text-center">
             Give your worry a face.{"\n"}Then watch it shrink.
           </Heading>
-          <Text tone="muted" className="mb-5 text-center">
+          <Text tone="muted" className={`text-center ${isShortWindow ? "mb-0" : "mb-5"}`}>
             Free tools for tough days,{"\n"}and real counsellors to chat to.
           </Text>
           {signedOutMessage && <Notice message={signedOutMessage} />}

@@ -22,7 +22,7 @@ const REFRESH_INTERVAL_MS = 15_000;
 const AVATARS = {
   ready: { shape: "cloud", colour: "mint", eyes: "dots", mouth: "smile" },
   resting: { shape: "blob", colour: "lilac", eyes: "calm", mouth: "smile" },
-  disconnected: { shape: "cloud", colour: "slate", eyes: "tired", mouth: "flat" },
+  disconnected: { shape: "cloud", colour: "slate", eyes: "dots", mouth: "wavy" },
 };
 
 /** Keeps availability current, and finds a chat that was started on another device, while the tab is visible. */

@@ -40,7 +40,7 @@ export function RiskStrip({ session }) {
           <Text variant="bodyStrong" tone={tone} maxFontSizeMultiplier={1.3}>
             Risk flag
           </Text>
-          <ToggleIndicator isOn={isFlagged} />
+          <ToggleIndicator isOn={isFlagged} onClassName="bg-risk" />
         </Touchable>
         {isFlagged && <StripAction label="Escalation steps" tone={tone} onPress={() => setAreStepsOpen(true)} />}
       </ContentColumn>

@@ -18,6 +18,8 @@ import {
 } from "../../entities/goals";
 import { getTint } from "../../styles/tokens";
 
+const MAX_LARGE_TITLE_LENGTH = 40;
+
 export function GoalSummary({ goal, checkedDays }) {
   const tile = AREA_TILES[goal.area];
   const details = [
@@ -32,7 +34,7 @@ export function GoalSummary({ goal, checkedDays }) {
         {goal.status !== "active" && <Badge kind="plain" label={GOAL_STATUS_LABELS[goal.status]} />}
       </View>
       <View>
-        <Heading variant="title">{goal.title}</Heading>
+        <Heading variant={goal.title.length > MAX_LARGE_TITLE_LENGTH ? "section" : "title"}>{goal.title}</Heading>
         <Text variant="caption">{details.filter(Boolean).join(" · ")}</Text>
       </View>
     </View>

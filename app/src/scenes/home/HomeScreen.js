@@ -49,8 +49,8 @@ export function HomeScreen({ navigation }) {
           onPress={() => navigation.navigate("ReadinessQuiz")}
         />
       )}
-      <TwoStepOffer />
       <WorriesSection />
+      <TwoStepOffer />
       <Section title="Today’s quests" actionLabel="Goals" onAction={() => navigation.navigate("Goals")}>
         <QuestList {...dailyQuests} />
       </Section>

@@ -13,7 +13,8 @@ import { selectWorries } from "../../entities/worries";
 import { useRows } from "../../hooks/useRows";
 
 const TILE_COUNT = 3;
-const TILE_WIDTH = "31.5%";
+/** Tiles shrink to make room for the gaps, so a full row ends at the gutter. */
+const TILE_WIDTH = "33%";
 const AVATAR = { shape: "cloud", colour: "lilac", eyes: "dots", mouth: "open" };
 
 export function WorriesSection() {
@@ -49,7 +50,7 @@ export function WorriesSection() {
           <Touchable
             label="New worry"
             onPress={openEditor}
-            className="items-center justify-center gap-1 rounded-card border border-dashed border-inputBorder p-2"
+            className="shrink items-center justify-center gap-1 rounded-card border border-dashed border-inputBorder p-2"
             style={{ width: TILE_WIDTH }}
           >
             <Icon icon={Plus} tone="link" size={24} />

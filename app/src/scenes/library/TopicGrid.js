@@ -14,22 +14,26 @@ import { getTint } from "../../styles/tokens";
 
 const COLLAPSED_TOPIC_COUNT = 4;
 /** Below this screen width, in units of the text size, two tiles in a row would break their words. */
-const MIN_TWO_COLUMN_WIDTH = 360;
+const MIN_TWO_COLUMN_WIDTH = 280;
+/** Below this width, in the same units, a label beside its avatar would break in a half-width tile. */
+const MIN_SIDE_BY_SIDE_WIDTH = 360;
 
 function TopicTile({ topic, onPress }) {
   const { width, fontScale } = useWindowDimensions();
+  const isFullWidth = width / fontScale < MIN_TWO_COLUMN_WIDTH;
+  const isStacked = !isFullWidth && width / fontScale < MIN_SIDE_BY_SIDE_WIDTH;
   const { label, avatar } = TOPICS[topic];
   return (
     <Touchable
       label={label}
       onPress={onPress}
-      className="grow flex-row items-center gap-1 rounded-card py-4 pl-4 pr-2"
+      className={`grow items-center gap-1 rounded-card ${isStacked ? "flex-col-reverse justify-end p-3" : "flex-row py-4 pl-4 pr-2"}`}
       style={{
-        flexBasis: width / fontScale < MIN_TWO_COLUMN_WIDTH ? "100%" : "45%",
+        flexBasis: isFullWidth ? "100%" : "45%",
         backgroundColor: getTint(avatar.colour),
       }}
     >
-      <Text variant="bodyStrong" className="flex-1">
+      <Text variant="bodyStrong" className={isStacked ? "text-center" : "flex-1"}>
         {label}
       </Text>
       <Avatar avatar={avatar} size={62} />
