@@ -9,6 +9,26 @@ export function fillField(page, name, value) {
   return page.getByRole("textbox", { name, exact: true }).fill(value);
 }
 
+/** Opens a new device and enters the mailed code. Returns its page. */
+export async function signInWithCode(fretless, email) {
+  const page = await fretless.openDevice();
+  await pressButton(page, "Sign in");
+  await fillField(page, "E-mail", email);
+  await fillField(page, "Six-digit code", await fretless.receiveCode(email, () => pressButton(page, "Send my code")));
+  return page;
+}
+
+/** Opens a new device with `deviceOptions` and submits `password`. Returns its page. */
+export async function submitPassword(fretless, email, password, deviceOptions) {
+  const page = await fretless.openDevice(undefined, deviceOptions);
+  await pressButton(page, "Sign in");
+  await pressButton(page, "Use a password instead");
+  await fillField(page, "E-mail", email);
+  await fillField(page, "Password", password);
+  await pressButton(page, "Sign in");
+  return page;
+}
+
 /** Starts on a tab of an account without a password, and returns the recovery code, which stays on screen. */
 export async function enableTwoStep(page) {
   await openSettingsPage(page, /^Two-step sign-in/);

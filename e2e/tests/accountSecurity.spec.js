@@ -1,28 +1,17 @@
 import { getButton, pressButton } from "../support/controls";
 import { openSettingsPage, switchAppAndReturn } from "../support/safety";
-import { enableTwoStep, fillField, PASSWORD, readRecoveryCode } from "../support/settings";
+import {
+  enableTwoStep,
+  fillField,
+  PASSWORD,
+  readRecoveryCode,
+  signInWithCode,
+  submitPassword,
+} from "../support/settings";
 import { createUniqueEmail, expect, requestApi, test } from "../support/test";
 
 const WORRY_ROWS = { worries: [{ title: "Exam stress" }] };
 const NOTICE_TITLE = "A new device signed in";
-
-async function signInWithCode(fretless, email) {
-  const page = await fretless.openDevice();
-  await pressButton(page, "Sign in");
-  await fillField(page, "E-mail", email);
-  await fillField(page, "Six-digit code", await fretless.receiveCode(email, () => pressButton(page, "Send my code")));
-  return page;
-}
-
-async function submitPassword(fretless, email, password) {
-  const page = await fretless.openDevice();
-  await pressButton(page, "Sign in");
-  await pressButton(page, "Use a password instead");
-  await fillField(page, "E-mail", email);
-  await fillField(page, "Password", password);
-  await pressButton(page, "Sign in");
-  return page;
-}
 
 test("with two-step sign-in the inbox alone opens nothing, and the password completes it", async ({ fretless }) => {
   const { account, page } = await fretless.openMember({ rows: WORRY_ROWS });
