@@ -26,7 +26,7 @@ test("the simulation doubles text, up to its maxFontSizeMultiplier", async ({ fr
   await expect(page.getByText("Need help now")).toHaveCSS("font-size", "16.8px");
 });
 
-test.describe("200% text at 320 pt wide", () => {
+test.describe("regression case 23: 200% text at 320 pt wide", () => {
   test("the help bar opens the emergency number", async ({ fretless }) => {
     const page = await openWithLargeText(fretless, await fretless.createMember());
 

@@ -19,9 +19,7 @@ async function swipeDown(page, locator) {
   await page.mouse.up();
 }
 
-test("acceptance check 11: journal text with a risk word shows the support card until it is acknowledged", async ({
-  fretless,
-}) => {
+test("acceptance check 11: Journal text containing a risk word", async ({ fretless }) => {
   const { page, account } = await fretless.openMember();
   const card = getSupportCard(page);
   await typeJournalEntry(page, "Bad day. I wanna die.");

@@ -42,6 +42,16 @@ export function formatDay(day, template) {
   return dayjs.utc(day).format(template);
 }
 
+/** Returns, for example, "10 Jan 2027". */
+export function formatFullDay(day) {
+  return formatDay(day, "D MMM YYYY");
+}
+
+/** Returns the local day and time of `timestamp`, for example "10 Jan 2027 at 9:38 pm". */
+export function formatDayAndTime(timestamp) {
+  return dayjs(timestamp).format("D MMM YYYY [at] h:mm a");
+}
+
 /** Returns RFC 3339 with milliseconds and the device's UTC offset. */
 export function formatTimestamp(time) {
   return dayjs(time).format("YYYY-MM-DDTHH:mm:ss.SSSZ");

@@ -33,6 +33,9 @@ export function getErrorMessage(error) {
   return ERROR_MESSAGES[error.code] ?? "Something went wrong on our side. Please try again.";
 }
 
+export const INCOMPLETE_CODE_MESSAGE = "The code has six digits.";
+export const MISSING_PASSWORD_MESSAGE = "Type your password.";
+
 const FIELD_ERROR_MESSAGES = {
   required: "Fill this in to carry on.",
   too_long: "That’s a bit long. Trim it to fit.",

@@ -56,7 +56,7 @@ const HELPLINES = {
 };
 
 /** Stands for every country without bundled numbers. */
-export const OTHER_COUNTRY_CODE = "other";
+const OTHER_COUNTRY_CODE = "other";
 
 const NO_HELPLINES = {
   countryCode: OTHER_COUNTRY_CODE,

@@ -8,14 +8,6 @@ export const THOUGHT_CHECK_DRAFT_KEY = `${JOURNAL_DRAFT_PREFIX}thought-check`;
 /** A new page takes a random `entryId` for its draft, so several can be unfinished at once. */
 export const getEntryDraftKey = (entryId) => JOURNAL_DRAFT_PREFIX + entryId;
 
-/** Returns a copy of `items`, ordered by the timestamp that `getTimestamp` returns. */
-export function sortNewestFirst(items, getTimestamp) {
-  return items
-    .map((item) => ({ item, time: Date.parse(getTimestamp(item)) }))
-    .sort((first, second) => second.time - first.time)
-    .map(({ item }) => item);
-}
-
 // Rows are immutable, so each is folded once, at the first search that reads it.
 const foldedTextByEntry = new WeakMap();
 

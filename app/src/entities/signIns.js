@@ -1,9 +1,4 @@
-import dayjs from "dayjs";
-
 export const getDeviceName = ({ name }) => name || "Unknown device";
-
-/** Returns, for example, "10 Jan 2027 at 9:38 pm". */
-export const formatSignInTime = (timestamp) => dayjs(timestamp).format("D MMM YYYY [at] h:mm a");
 
 /**
  * Returns `signInLog` after a `GET /account/devices` response. `lastSignInAt` is the newest sign-in that this device has

@@ -26,7 +26,7 @@ function getNetHelpfulCount(strategy) {
 }
 
 /** Number of stages between `stage` and the nearest of `itemStages`. An item without stages suits all of them. */
-export function getStageDistance(itemStages, stage) {
+function getStageDistance(itemStages, stage) {
   if (itemStages.length === 0) return 0;
   return Math.min(...itemStages.map((itemStage) => Math.abs(STAGES.indexOf(itemStage) - STAGES.indexOf(stage))));
 }

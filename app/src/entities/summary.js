@@ -23,7 +23,7 @@ export const DEFAULT_SUMMARY_CHOICES = {
   goalIds: [],
 };
 
-export function selectSummaryStrategies(strategies, ratings) {
+function selectSummaryStrategies(strategies, ratings) {
   return selectHelpfulStrategies(strategies, ratings).slice(0, MAX_STRATEGY_COUNT);
 }
 

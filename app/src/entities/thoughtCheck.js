@@ -5,7 +5,7 @@ export const ANSWER_LENGTH_LIMIT = 2000;
 export const MAX_BELIEF = 10;
 
 /** Common thinking traps: a short name, and how each sounds. */
-export const THINKING_TRAPS = {
+const THINKING_TRAPS = {
   "Mind reading": "“They all think I’m weird.”",
   "Fortune telling": "“I just know it’ll go wrong.”",
   "Worst case": "“If this goes badly, everything’s ruined.”",

@@ -1,3 +1,4 @@
+import { sortNewestFirst } from "./collections";
 import { NEW_ROW_DRAFT_ID } from "./drafts";
 
 export const FEELING_TAG_LABELS = {
@@ -16,9 +17,8 @@ export function formatTags(tags) {
 
 /** The worries with `status`, newest first. */
 export function selectWorries(worries, status) {
-  return worries
-    .filter((worry) => worry.status === status)
-    .sort((first, second) => Date.parse(second.created_at) - Date.parse(first.created_at));
+  const matchingWorries = worries.filter((worry) => worry.status === status);
+  return sortNewestFirst(matchingWorries, (worry) => worry.created_at);
 }
 
 /** The ratings of one worry, oldest first. */

@@ -1,9 +1,7 @@
-import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useEffectEvent, useState, useSyncExternalStore } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { useStore } from "zustand";
 
 import { useServices } from "../context/ServicesContext";
-import { useAppLock } from "./useAppLock";
 import { useSyncStatus } from "./useSyncStatus";
 
 const CLOCK_INTERVAL_MS = 5_000;
@@ -42,13 +40,4 @@ export function useServerTime(isRunning = true) {
     return () => clearInterval(interval);
   }, [clock, isRunning]);
   return deviceTime + serverOffsetMs;
-}
-
-/** Whether the user can see the calling screen: it has the focus, and the app is in the foreground and unlocked. */
-export function useIsScreenVisible() {
-  const { appState } = useServices().platform;
-  const isActive = useSyncExternalStore(appState.subscribe, appState.isActive);
-  const isFocused = useIsFocused();
-  const { isLocked } = useAppLock();
-  return isActive && isFocused && !isLocked;
 }

@@ -181,10 +181,13 @@ export function declareContractTests(getServer) {
       ["61 code points with joined emoji", `${FAMILY_EMOJI.repeat(12)}a`, "rejected", { title: "too_long" }],
       ["60 code points between spaces", `\u00a0${"a".repeat(60)}\ufeff\n`, "applied", {}],
       ["only spaces", " \u3000 ", "rejected", { title: "required" }],
-    ])("the app and the server agree on a title of %s", async (_name, title, expectedStatus, expectedErrors) => {
-      expect(getStatuses(await sync([createWorryOp({ title })]))).toEqual([expectedStatus]);
-      expect(getFieldErrors("worries", { title })).toEqual(expectedErrors);
-    });
+    ])(
+      "regression case 21: the app and the server agree on a title of %s",
+      async (_name, title, expectedStatus, expectedErrors) => {
+        expect(getStatuses(await sync([createWorryOp({ title })]))).toEqual([expectedStatus]);
+        expect(getFieldErrors("worries", { title })).toEqual(expectedErrors);
+      },
+    );
   });
 
   describe("content", () => {

@@ -3,7 +3,8 @@ import MonitorSmartphone from "lucide-react-native/icons/monitor-smartphone";
 import { View } from "react-native";
 
 import { useServices } from "../../context/ServicesContext";
-import { formatSignInTime, getDeviceName } from "../../entities/signIns";
+import { formatDayAndTime } from "../../entities/days";
+import { getDeviceName } from "../../entities/signIns";
 import { useNewSignIns } from "../../hooks/useAccount";
 import { Button } from "../ui/Button";
 import { Notice } from "../ui/Notice";
@@ -19,7 +20,7 @@ export function NewDeviceNotice() {
     <Notice
       icon={MonitorSmartphone}
       title="A new device signed in"
-      message={`${getDeviceName(signIn)}, ${formatSignInTime(signIn.created_at)}. Was that you?`}
+      message={`${getDeviceName(signIn)}, ${formatDayAndTime(signIn.created_at)}. Was that you?`}
     >
       <View className="flex-row flex-wrap gap-2">
         <Button isCompact label="It wasn’t me" className="grow" onPress={() => navigation.navigate("Devices")} />

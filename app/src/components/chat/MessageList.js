@@ -2,7 +2,8 @@ import { useEffect, useRef } from "react";
 import { AccessibilityInfo, FlatList } from "react-native";
 
 import { useServices } from "../../context/ServicesContext";
-import { useChatCues, useIsScreenVisible } from "../../hooks/chat";
+import { useChatCues } from "../../hooks/chat";
+import { useIsScreenVisible } from "../../hooks/useIsScreenVisible";
 import { ContentColumn } from "../ui/ScreenBody";
 import { MessageBubble, TypingBubble } from "./Bubbles";
 

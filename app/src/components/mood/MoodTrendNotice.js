@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import HandHeart from "lucide-react-native/icons/hand-heart";
-import { useMemo, useState } from "react";
+import { useMemo } from "react";
 import { View } from "react-native";
 
 import { getMoodTrend } from "../../entities/moodPatterns";
 import { useAreTablesLoaded, useRows } from "../../hooks/useRows";
 import { useToday } from "../../hooks/useToday";
-import { HelpSheet } from "../support/HelpSheet";
+import { HelpSheetButton } from "../support/HelpSheetButton";
 import { Button } from "../ui/Button";
 import { Notice } from "../ui/Notice";
 
@@ -28,13 +28,13 @@ export function MoodTrendNotice() {
   const entries = useRows("mood_entries");
   const areEntriesLoaded = useAreTablesLoaded("mood_entries");
   const trend = useMemo(() => getMoodTrend(entries, today), [entries, today]);
-  const [isHelpOpen, setIsHelpOpen] = useState(false);
+
   if (!trend || !areEntriesLoaded) return null;
 
   return (
     <Notice icon={HandHeart} {...TREND_TEXTS[trend]}>
       <View className="flex-row flex-wrap gap-2">
-        <Button isCompact label="Talk to someone" className="grow" onPress={() => setIsHelpOpen(true)} />
+        <HelpSheetButton label="Talk to someone" className="grow" />
         <Button
           isCompact
           variant="secondary"
@@ -43,7 +43,6 @@ export function MoodTrendNotice() {
           onPress={() => navigation.navigate("Breathing")}
         />
       </View>
-      {isHelpOpen && <HelpSheet onClose={() => setIsHelpOpen(false)} />}
     </Notice>
   );
 }

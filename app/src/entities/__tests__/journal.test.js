@@ -1,4 +1,5 @@
-import { createExcerpt, insertMonthHeadings, searchEntries, sortNewestFirst } from "../journal";
+import { sortNewestFirst } from "../collections";
+import { createExcerpt, insertMonthHeadings, searchEntries } from "../journal";
 import { getDailyPrompt, JOURNAL_PROMPTS } from "../journalPrompts";
 import { findRiskMatches } from "../riskWords";
 import { getFieldErrors } from "../rowSchemas";

@@ -2,6 +2,7 @@ import { ListGroup, ListRow } from "../../components/ui/ListRow";
 import { CheckIndicator } from "../../components/ui/OptionList";
 import { Section } from "../../components/ui/Section";
 import { Text } from "../../components/ui/Text";
+import { toggleValue } from "../../entities/collections";
 
 /** A checklist of `rows` by title, of which at most `maxCount` can be chosen. Renders nothing without rows. */
 export function SummaryRowPicker({ title, hint, rows, maxCount, selectedIds, onChange }) {
@@ -23,7 +24,7 @@ export function SummaryRowPicker({ title, hint, rows, maxCount, selectedIds, onC
               title={rowTitle}
               isDisabled={isFull && !isSelected}
               trailing={<CheckIndicator isChecked={isSelected} />}
-              onPress={() => onChange(isSelected ? selectedIds.filter((other) => other !== id) : [...selectedIds, id])}
+              onPress={() => onChange(toggleValue(selectedIds, id))}
             />
           );
         })}

@@ -1,4 +1,4 @@
-import { formatDay } from "../../entities/days";
+import { formatDay, formatFullDay } from "../../entities/days";
 import { formatCount } from "../../entities/formatting";
 import { MOOD_LABELS, MOOD_VALUES } from "../../entities/moods";
 import { formatTags } from "../../entities/worries";
@@ -26,8 +26,6 @@ const escapeHtml = (text) => text.replace(/[&<>"']/g, (character) => `&#${charac
 
 /** Isolates the text, so that right-to-left characters in it cannot reorder the figures beside it. */
 const renderText = (text) => `<bdi>${escapeHtml(text)}</bdi>`;
-
-const formatFullDay = (day) => formatDay(day, "D MMM YYYY");
 
 const renderSection = (title, body) => (body ? `<section><h2>${title}</h2>${body}</section>` : "");
 

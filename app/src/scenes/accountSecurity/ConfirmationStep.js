@@ -8,7 +8,7 @@ import { ResendCodeButton } from "../../components/ui/ResendCodeButton";
 import { Screen } from "../../components/ui/Screen";
 import { SubmitFooter } from "../../components/ui/SubmitFooter";
 import { CODE_LENGTH } from "../../entities/credentials";
-import { getFieldErrorMessage } from "../../entities/errorMessages";
+import { getFieldErrorMessage, INCOMPLETE_CODE_MESSAGE } from "../../entities/errorMessages";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { splitProofError } from "./proofErrors";
 
@@ -29,7 +29,7 @@ const FACTOR_PAIRS = [
 ];
 
 function getInputError(fieldName, value = "") {
-  if (INPUTS[fieldName] === CodeField) return value.length < CODE_LENGTH ? "The code has six digits." : undefined;
+  if (INPUTS[fieldName] === CodeField) return value.length < CODE_LENGTH ? INCOMPLETE_CODE_MESSAGE : undefined;
   return value ? undefined : getFieldErrorMessage("required");
 }
 

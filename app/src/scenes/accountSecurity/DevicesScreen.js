@@ -13,7 +13,8 @@ import { ConfirmSheet } from "../../components/ui/Sheet";
 import { Text } from "../../components/ui/Text";
 import { showToast } from "../../components/ui/Toast";
 import { useServices } from "../../context/ServicesContext";
-import { formatSignInTime, getDeviceName } from "../../entities/signIns";
+import { formatDayAndTime } from "../../entities/days";
+import { getDeviceName } from "../../entities/signIns";
 import { useNewSignIns } from "../../hooks/useAccount";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { AccountGate } from "./AccountGate";
@@ -21,7 +22,7 @@ import { AccountGate } from "./AccountGate";
 const TITLE = "Devices";
 
 function DeviceCard({ device, badge, actionLabel, onAction }) {
-  const signInText = `Signed in ${formatSignInTime(device.created_at)}`;
+  const signInText = `Signed in ${formatDayAndTime(device.created_at)}`;
   return (
     <Card className="gap-3">
       <View className="flex-row items-center gap-3">
@@ -38,7 +39,7 @@ function DeviceCard({ device, badge, actionLabel, onAction }) {
           </Text>
           {device.last_used_at && !device.is_current && (
             <Text variant="caption" tone="muted">
-              Last used {formatSignInTime(device.last_used_at)}
+              Last used {formatDayAndTime(device.last_used_at)}
             </Text>
           )}
         </View>

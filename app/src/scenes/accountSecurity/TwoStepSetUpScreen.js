@@ -8,6 +8,7 @@ import { Screen } from "../../components/ui/Screen";
 import { SubmitFooter } from "../../components/ui/SubmitFooter";
 import { useServices } from "../../context/ServicesContext";
 import { getNewPasswordError } from "../../entities/credentials";
+import { MISSING_PASSWORD_MESSAGE } from "../../entities/errorMessages";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { AccountGate } from "./AccountGate";
 import { ConfirmationStep } from "./ConfirmationStep";
@@ -54,7 +55,7 @@ function TwoStepSetUp({ account, navigation }) {
         <>
           <PasswordField
             label="Current password"
-            error={isSubmitted && !password ? "Type your password." : refusals.password}
+            error={isSubmitted && !password ? MISSING_PASSWORD_MESSAGE : refusals.password}
             {...passwordProps}
           />
           <Button

@@ -4,6 +4,7 @@ import { useCallback, useEffect, useState } from "react";
 import { useIsSheetOpen } from "../../components/ui/SheetHost";
 import { useServices } from "../../context/ServicesContext";
 import { getDurationMs, getNextChangeDelayMs, getStepAt } from "../../entities/exerciseTimeline";
+import { useKeepAwake } from "../../hooks/useKeepAwake";
 
 /** `originMs` is the monotonic time at which the elapsed time would have been 0, or null while stopped. */
 const READY_STATE = { hasStarted: false, originMs: null, elapsedMs: 0 };
@@ -23,7 +24,7 @@ function pauseState(state) {
  * @param {{startMs: number, endMs: number}[]} timeline a stable result of `createTimeline`
  */
 export function useExerciseTimer(timeline, { isStartedOnMount = false } = {}) {
-  const { appState, keepAwake } = useServices().platform;
+  const { appState } = useServices().platform;
   const [state, setState] = useState(() => (isStartedOnMount ? startState(READY_STATE) : READY_STATE));
   const isFocused = useIsFocused();
   const isSheetOpen = useIsSheetOpen();
@@ -49,7 +50,7 @@ export function useExerciseTimer(timeline, { isStartedOnMount = false } = {}) {
     return () => clearTimeout(timeout);
   }, [isRunning, originMs, timeline, durationMs]);
 
-  useEffect(() => (isRunning ? keepAwake.acquireLock() : undefined), [isRunning, keepAwake]);
+  useKeepAwake(isRunning);
   useEffect(() => appState.subscribe((isActive) => !isActive && pause()), [appState, pause]);
 
   return {

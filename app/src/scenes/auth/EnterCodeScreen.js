@@ -7,6 +7,7 @@ import { Screen } from "../../components/ui/Screen";
 import { SubmitFooter } from "../../components/ui/SubmitFooter";
 import { useServices } from "../../context/ServicesContext";
 import { CODE_LENGTH } from "../../entities/credentials";
+import { INCOMPLETE_CODE_MESSAGE } from "../../entities/errorMessages";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useLogIn } from "./useLogIn";
 
@@ -46,7 +47,7 @@ export function EnterCodeScreen({ navigation, route }) {
       <CodeField
         value={code}
         onChangeText={changeCode}
-        error={isIncomplete && "The code has six digits."}
+        error={isIncomplete && INCOMPLETE_CODE_MESSAGE}
         hint="Nothing there? Check your junk folder, and that this is the address you signed up with."
         autoFocus
       />

@@ -7,6 +7,7 @@ import { ResendCodeButton } from "../../components/ui/ResendCodeButton";
 import { Screen } from "../../components/ui/Screen";
 import { SubmitFooter } from "../../components/ui/SubmitFooter";
 import { useServices } from "../../context/ServicesContext";
+import { getFieldErrorMessage } from "../../entities/errorMessages";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useLogIn } from "./useLogIn";
 
@@ -52,7 +53,7 @@ export function SecondStepScreen({ route }) {
       <Input
         value={value}
         onChangeText={setValue}
-        error={isSubmitted && !value && "Fill this in to carry on."}
+        error={isSubmitted && !value && getFieldErrorMessage("required")}
         onSubmitEditing={() => submit.run()}
         autoFocus
       />

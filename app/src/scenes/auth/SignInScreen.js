@@ -7,6 +7,7 @@ import { Screen } from "../../components/ui/Screen";
 import { SubmitFooter } from "../../components/ui/SubmitFooter";
 import { useServices } from "../../context/ServicesContext";
 import { isValidEmail, normaliseEmail } from "../../entities/credentials";
+import { MISSING_PASSWORD_MESSAGE } from "../../entities/errorMessages";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useLogIn } from "./useLogIn";
 
@@ -22,7 +23,7 @@ export function SignInScreen({ navigation }) {
 
   const email = normaliseEmail(typedEmail);
   const emailError = isValidEmail(email) ? undefined : INVALID_EMAIL_MESSAGE;
-  const passwordError = isUsingPassword && !password ? "Type your password." : undefined;
+  const passwordError = isUsingPassword && !password ? MISSING_PASSWORD_MESSAGE : undefined;
 
   async function logInWithPassword() {
     try {

@@ -14,6 +14,7 @@ import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useIsShortWindow } from "../../hooks/useIsShortWindow";
 import { useServiceInfo } from "../../hooks/useServiceInfo";
 import { useSyncStatus } from "../../hooks/useSyncStatus";
+import { OFFLINE_TEXTS } from "./offlineTexts";
 import { PhoneLines } from "./PhoneLines";
 
 const LISTENING_AVATAR = { shape: "drop", colour: "sky", eyes: "dots", mouth: "smile" };
@@ -25,7 +26,7 @@ const REFUSALS = {
     message: "You’ve started a few in the last hour. You can call or text someone instead.",
   },
 };
-const OFFLINE = { title: "You’re offline – call instead", message: "Chat needs the internet. Calls and texts don’t." };
+
 const UNREACHABLE = { title: "We can’t reach chat", message: "Try again, or call or text someone instead." };
 
 function ChatTerms({ service }) {
@@ -64,7 +65,7 @@ export function BeforeChatScreen({ navigation }) {
     if (navigation.isFocused()) navigation.replace("Conversation");
   });
   const refusal = start.error && (REFUSALS[start.error.code] ?? UNREACHABLE);
-  const problem = isOnline ? refusal : OFFLINE;
+  const problem = isOnline ? refusal : OFFLINE_TEXTS;
 
   return (
     <Screen

@@ -10,9 +10,10 @@ import { TabScreen } from "../../components/ui/TabScreen";
 import { useServices } from "../../context/ServicesContext";
 import { formatWaitEstimate, isSessionOpen } from "../../entities/chat";
 import { formatNextOpening } from "../../entities/openingHours";
-import { useIsScreenVisible } from "../../hooks/chat";
+import { useIsScreenVisible } from "../../hooks/useIsScreenVisible";
 import { useSyncStatus } from "../../hooks/useSyncStatus";
 import { CurrentChatCard } from "./CurrentChatCard";
+import { OFFLINE_TEXTS } from "./offlineTexts";
 import { OpeningHours } from "./OpeningHours";
 import { PhoneLines } from "./PhoneLines";
 import { useMemberSession } from "./useMemberChat";
@@ -43,13 +44,7 @@ function useLiveService() {
 function Availability({ service, error, onRetry, onStart }) {
   const { isOnline } = useSyncStatus();
   if (!isOnline) {
-    return (
-      <Intro
-        avatar={AVATARS.disconnected}
-        title="You’re offline – call instead"
-        message="Chat needs the internet. Calls and texts don’t."
-      />
-    );
+    return <Intro avatar={AVATARS.disconnected} {...OFFLINE_TEXTS} />;
   }
   if (error) {
     return (

@@ -15,6 +15,7 @@ import { hideToast } from "../../components/ui/Toast";
 import { useServices } from "../../context/ServicesContext";
 import { isSessionOpen } from "../../entities/chat";
 import { useSyncStatus } from "../../hooks/useSyncStatus";
+import { OFFLINE_TEXTS } from "./offlineTexts";
 import { PhoneLineNotice } from "./PhoneLines";
 import { RiskBanner } from "./RiskBanner";
 import { getCounsellorName, useMemberSession } from "./useMemberChat";
@@ -56,7 +57,7 @@ function TranscriptFooter({ session }) {
   if (!isOnline) {
     return (
       <PhoneLineNotice
-        title="You’re offline – call instead"
+        title={OFFLINE_TEXTS.title}
         message="Or hang on here. What you write will send when you’re back online."
       />
     );

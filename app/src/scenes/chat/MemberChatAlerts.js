@@ -8,6 +8,7 @@ import { useServices } from "../../context/ServicesContext";
 import { getPhoneLineReason, isSessionOpen } from "../../entities/chat";
 import { useChatCues, useServerTime } from "../../hooks/chat";
 import { useAppLock } from "../../hooks/useAppLock";
+import { useKeepAwake } from "../../hooks/useKeepAwake";
 import { getCounsellorName, useMemberSession } from "./useMemberChat";
 import { PHONE_LINE_TITLES } from "./Waiting";
 
@@ -23,7 +24,7 @@ const STATE_NEWS = {
  */
 export function MemberChatAlerts() {
   const navigation = useNavigation();
-  const { haptics, keepAwake } = useServices().platform;
+  const { haptics } = useServices().platform;
   const { isLocked } = useAppLock();
   const session = useMemberSession();
   const [hasJoinNews, setHasJoinNews] = useState(false);
@@ -41,7 +42,7 @@ export function MemberChatAlerts() {
     else if (!isLocked) AccessibilityInfo.announceForAccessibility(text);
   }
 
-  useEffect(() => (isWaiting ? keepAwake.acquireLock() : undefined), [isWaiting, keepAwake]);
+  useKeepAwake(isWaiting);
 
   const offerPhoneLine = useEffectEvent((reason) => showNews(`${PHONE_LINE_TITLES[reason]}. You can call or text.`));
   useEffect(() => {

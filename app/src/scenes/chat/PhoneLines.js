@@ -1,9 +1,8 @@
 import MessageSquareText from "lucide-react-native/icons/message-square-text";
 import Phone from "lucide-react-native/icons/phone";
-import { useState } from "react";
 
 import { EmergencyButton, HelplineList } from "../../components/support/HelplineList";
-import { HelpSheet } from "../../components/support/HelpSheet";
+import { HelpSheetButton } from "../../components/support/HelpSheetButton";
 import { useContactActions } from "../../components/support/useContactActions";
 import { Button } from "../../components/ui/Button";
 import { Notice } from "../../components/ui/Notice";
@@ -19,17 +18,6 @@ export function PhoneLines() {
   );
 }
 
-/** Opens the help sheet, which has the lines that need no speaking. */
-export function HelpSheetButton(buttonProps) {
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <>
-      <Button isCompact variant="secondary" onPress={() => setIsOpen(true)} {...buttonProps} />
-      {isOpen && <HelpSheet onClose={() => setIsOpen(false)} />}
-    </>
-  );
-}
-
 /** A reason to call, with the service's own line, or the first helpline until that is known. */
 export function PhoneLineNotice({ title, message }) {
   const { serviceLine, primaryLine } = useHelplines();
@@ -40,7 +28,7 @@ export function PhoneLineNotice({ title, message }) {
       {number && (
         <Button isCompact variant="secondary" icon={Phone} label={`Call ${number}`} onPress={() => startCall(number)} />
       )}
-      <HelpSheetButton icon={MessageSquareText} label="Text or other lines" />
+      <HelpSheetButton variant="secondary" icon={MessageSquareText} label="Text or other lines" />
     </Notice>
   );
 }

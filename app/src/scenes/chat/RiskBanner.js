@@ -2,12 +2,12 @@ import Siren from "lucide-react-native/icons/siren";
 import { View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 
+import { HelpSheetButton } from "../../components/support/HelpSheetButton";
 import { useContactActions } from "../../components/support/useContactActions";
 import { Button } from "../../components/ui/Button";
 import { ContentColumn } from "../../components/ui/ScreenBody";
 import { Text } from "../../components/ui/Text";
 import { useHelplines } from "../../hooks/useHelplines";
-import { HelpSheetButton } from "./PhoneLines";
 
 const MAX_FONT_SCALE = 1.3;
 
@@ -38,7 +38,12 @@ export function RiskBanner() {
               className="flex-1"
             />
           )}
-          <HelpSheetButton label="Helplines" maxFontSizeMultiplier={MAX_FONT_SCALE} className="flex-1" />
+          <HelpSheetButton
+            variant="secondary"
+            label="Helplines"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            className="flex-1"
+          />
         </View>
       </ContentColumn>
     </View>

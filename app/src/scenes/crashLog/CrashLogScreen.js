@@ -1,4 +1,3 @@
-import dayjs from "dayjs";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import Trash from "lucide-react-native/icons/trash";
 import { useEffect, useState } from "react";
@@ -14,6 +13,7 @@ import { Skeleton } from "../../components/ui/Skeleton";
 import { Heading, Text } from "../../components/ui/Text";
 import { showErrorToast, showToast } from "../../components/ui/Toast";
 import { useServices } from "../../context/ServicesContext";
+import { formatDayAndTime } from "../../entities/days";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 
 function CrashCard({ entry: { time, name, frames, componentNames } }) {
@@ -24,7 +24,7 @@ function CrashCard({ entry: { time, name, frames, componentNames } }) {
   ];
   return (
     <Card className="gap-2">
-      <Heading variant="cardTitle">{dayjs(time).format("D MMM YYYY, h:mm a")}</Heading>
+      <Heading variant="cardTitle">{formatDayAndTime(time)}</Heading>
       <View className="rounded-tile bg-panel p-3">
         <Text variant="caption" selectable>
           {details.join("\n")}

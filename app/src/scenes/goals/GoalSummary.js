@@ -6,7 +6,7 @@ import { ProgressRing } from "../../components/plan/ProgressRing";
 import { CARD_CLASS_NAME } from "../../components/ui/Card";
 import { Badge } from "../../components/ui/Notice";
 import { Heading, Text } from "../../components/ui/Text";
-import { formatDay } from "../../entities/days";
+import { formatFullDay } from "../../entities/days";
 import { formatCount } from "../../entities/formatting";
 import {
   AREA_LABELS,
@@ -24,7 +24,7 @@ export function GoalSummary({ goal, checkedDays }) {
   const tile = AREA_TILES[goal.area];
   const details = [
     formatTarget(goal.target_per_week),
-    goal.end_date && `until ${formatDay(goal.end_date, "D MMM YYYY")}`,
+    goal.end_date && `until ${formatFullDay(goal.end_date)}`,
     checkedDays.size > 0 && `${formatCount(checkedDays.size, "day")} ticked in all`,
   ];
   return (

@@ -4,7 +4,8 @@ import Pencil from "lucide-react-native/icons/pencil";
 
 import { ListGroup, ListRow } from "../../components/ui/ListRow";
 import { Section } from "../../components/ui/Section";
-import { createExcerpt, JOURNAL_DRAFT_PREFIX, sortNewestFirst, THOUGHT_CHECK_DRAFT_KEY } from "../../entities/journal";
+import { sortNewestFirst } from "../../entities/collections";
+import { createExcerpt, JOURNAL_DRAFT_PREFIX, THOUGHT_CHECK_DRAFT_KEY } from "../../entities/journal";
 import { THOUGHT_CHECK_TITLE } from "../../entities/thoughtCheck";
 import { useDrafts } from "../../hooks/useDraft";
 

@@ -1,5 +1,6 @@
 import { ListGroup, ListRow } from "../../components/ui/ListRow";
 import { CheckIndicator } from "../../components/ui/OptionList";
+import { toggleValue } from "../../entities/collections";
 
 /** @param {{examplesByName: Record<string, string>, selectedNames: string[]}} props */
 export function ThinkingTrapList({ examplesByName, selectedNames, onChange }) {
@@ -7,7 +8,7 @@ export function ThinkingTrapList({ examplesByName, selectedNames, onChange }) {
     <ListGroup>
       {Object.entries(examplesByName).map(([name, example]) => {
         const isSelected = selectedNames.includes(name);
-        const otherNames = selectedNames.filter((selectedName) => selectedName !== name);
+
         return (
           <ListRow
             key={name}
@@ -16,7 +17,7 @@ export function ThinkingTrapList({ examplesByName, selectedNames, onChange }) {
             title={name}
             subtitle={example}
             trailing={<CheckIndicator isChecked={isSelected} />}
-            onPress={() => onChange(isSelected ? otherNames : [...otherNames, name])}
+            onPress={() => onChange(toggleValue(selectedNames, name))}
           />
         );
       })}

@@ -2,6 +2,7 @@ import { EmptyState } from "../../components/ui/EmptyState";
 import { Screen } from "../../components/ui/Screen";
 import { Skeleton } from "../../components/ui/Skeleton";
 import { Text } from "../../components/ui/Text";
+import { sortNewestFirst } from "../../entities/collections";
 import { useAreTablesLoaded, useRows } from "../../hooks/useRows";
 import { createItemList } from "./ItemRow";
 import { useLibraryItems } from "./useLibrary";
@@ -11,9 +12,8 @@ const EMPTY_AVATAR = { shape: "blob", colour: "rose", eyes: "dots", mouth: "smil
 export function FavouritesScreen({ navigation }) {
   const { items } = useLibraryItems();
   const isLoaded = useAreTablesLoaded("favourites");
-  const favouriteItems = [...useRows("favourites")]
-    .sort((first, second) => Date.parse(second.updated_at) - Date.parse(first.updated_at))
-    .flatMap((favourite) => items.find(({ id }) => id === favourite.item_id) ?? []);
+  const favourites = sortNewestFirst(useRows("favourites"), (favourite) => favourite.updated_at);
+  const favouriteItems = favourites.flatMap((favourite) => items.find(({ id }) => id === favourite.item_id) ?? []);
 
   if (favouriteItems.length > 0) {
     return (

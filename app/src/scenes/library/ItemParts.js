@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { Badge } from "../../components/ui/Notice";
 import { Section } from "../../components/ui/Section";
 import { Heading, Text } from "../../components/ui/Text";
-import { formatDay } from "../../entities/days";
+import { formatFullDay } from "../../entities/days";
 import { selectRelatedItems } from "../../entities/librarySuggestions";
 import { getItemTopics } from "../../entities/libraryTopics";
 import { useProfile } from "../../hooks/useRows";
@@ -35,7 +35,7 @@ export function ItemHeader({ item, cover = <CoverPanel item={item} /> }) {
           <Badge
             kind="success"
             icon={BadgeCheck}
-            label={`Reviewed by ${item.reviewed_by}, ${formatDay(item.reviewed_on, "D MMM YYYY")}`}
+            label={`Reviewed by ${item.reviewed_by}, ${formatFullDay(item.reviewed_on)}`}
           />
         ) : null}
       </View>

@@ -9,7 +9,7 @@ import { useServices } from "../../context/ServicesContext";
 import { usePreference } from "../../hooks/usePreference";
 import { CoverPanel } from "./Cover";
 import { PlaybackControls } from "./PlaybackControls";
-import { useIsScreenVisible } from "./useIsScreenVisible";
+import { useIsScreenCovered } from "./useIsScreenCovered";
 
 /** A native player can wait for a dead connection indefinitely. */
 const BUFFERING_TIMEOUT_MS = 30_000;
@@ -20,14 +20,14 @@ const BUFFERING_TIMEOUT_MS = 30_000;
  */
 function usePlaybackLifecycle(playback, { item, startSeconds, onFailure }) {
   const { content } = useServices();
-  const isVisible = useIsScreenVisible();
+  const isCovered = useIsScreenCovered();
   const { durationSeconds, positionSeconds, isBuffering, error } = playback.status;
   const isLoaded = durationSeconds > 0;
   const hasAdvanced = positionSeconds > startSeconds;
 
   const startPlayback = useEffectEvent(() => {
     if (startSeconds > 0) playback.seek(startSeconds);
-    if (isVisible) playback.play();
+    if (!isCovered) playback.play();
   });
   const pausePlayback = useEffectEvent(() => playback.pause());
   const reportFailure = useEffectEvent(() => onFailure(positionSeconds || startSeconds));
@@ -37,8 +37,8 @@ function usePlaybackLifecycle(playback, { item, startSeconds, onFailure }) {
     if (isLoaded) startPlayback();
   }, [isLoaded]);
   useEffect(() => {
-    if (!isVisible) pausePlayback();
-  }, [isVisible]);
+    if (isCovered) pausePlayback();
+  }, [isCovered]);
   useEffect(() => {
     if (error) reportFailure();
   }, [error]);

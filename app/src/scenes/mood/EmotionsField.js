@@ -6,6 +6,7 @@ import { Chip, ChipGroup } from "../../components/ui/Chip";
 import { Field } from "../../components/ui/Field";
 import { Text } from "../../components/ui/Text";
 import { showToast } from "../../components/ui/Toast";
+import { toggleValue } from "../../entities/collections";
 import { LIMITS } from "../../entities/generated/contract";
 import { EMOTION_GROUPS } from "../../entities/moods";
 
@@ -27,8 +28,8 @@ export function EmotionsField({ mood, emotions, onChange }) {
   ];
 
   function toggleWord(word) {
-    if (emotions.includes(word)) onChange(emotions.filter((other) => other !== word));
-    else if (emotions.length < MAX_EMOTION_COUNT) onChange([...emotions, word]);
+    const newEmotions = toggleValue(emotions, word);
+    if (newEmotions.length <= MAX_EMOTION_COUNT) onChange(newEmotions);
     else showToast(`You can pick up to ${MAX_EMOTION_COUNT} words. Take one away first.`, "error");
   }
 

@@ -8,13 +8,14 @@ import { Text } from "../../components/ui/Text";
 import { useServices } from "../../context/ServicesContext";
 import { formatTimer } from "../../entities/formatting";
 import { useCountdown } from "../../hooks/useCountdown";
+import { useKeepAwake } from "../../hooks/useKeepAwake";
 
 export function StepTimer({ durationSeconds }) {
-  const { haptics, keepAwake } = useServices().platform;
+  const { haptics } = useServices().platform;
   const { remainingSeconds, isRunning, start } = useCountdown(durationSeconds);
   const isFinished = remainingSeconds === 0;
 
-  useEffect(() => (isRunning ? keepAwake.acquireLock() : undefined), [isRunning, keepAwake]);
+  useKeepAwake(isRunning);
   useEffect(() => {
     if (!isFinished) return;
     haptics.playSuccess();

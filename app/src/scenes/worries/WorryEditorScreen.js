@@ -8,6 +8,7 @@ import { Screen } from "../../components/ui/Screen";
 import { TextField } from "../../components/ui/TextField";
 import { useServices } from "../../context/ServicesContext";
 import { createRandomAvatar } from "../../entities/avatars";
+import { toggleValue } from "../../entities/collections";
 import { getFieldErrorMessage } from "../../entities/errorMessages";
 import { LIMITS } from "../../entities/generated/contract";
 import { getFieldErrors } from "../../entities/rowSchemas";
@@ -34,12 +35,16 @@ function getErrorMessages(worry) {
 }
 
 function FeelingsField({ tags, error, onChange }) {
-  const toggleTag = (tag) => onChange(tags.includes(tag) ? tags.filter((other) => other !== tag) : [...tags, tag]);
   return (
     <Field label="What does it feel like?" error={error}>
       <ChipGroup label="What does it feel like?">
         {Object.entries(FEELING_TAG_LABELS).map(([tag, label]) => (
-          <Chip key={tag} label={label} isSelected={tags.includes(tag)} onPress={() => toggleTag(tag)} />
+          <Chip
+            key={tag}
+            label={label}
+            isSelected={tags.includes(tag)}
+            onPress={() => onChange(toggleValue(tags, tag))}
+          />
         ))}
       </ChipGroup>
     </Field>

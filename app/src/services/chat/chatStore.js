@@ -1,4 +1,5 @@
 import { createStore } from "zustand/vanilla";
+import { omitKey } from "../../entities/collections";
 import { createTimers } from "./timers";
 
 const TYPING_TIMEOUT_MS = 5_000;
@@ -39,8 +40,10 @@ export function createChatStore({ clock, getRole, emitCue }) {
   }
 
   function removeSession(sessionId) {
-    const omitSession = ({ [sessionId]: _removed, ...rest }) => rest;
-    state.setState(({ sessions, drafts }) => ({ sessions: omitSession(sessions), drafts: omitSession(drafts) }));
+    state.setState(({ sessions, drafts }) => ({
+      sessions: omitKey(sessions, sessionId),
+      drafts: omitKey(drafts, sessionId),
+    }));
   }
 
   /** Discards the transcript. Unsent text becomes the draft, which is there if the counsellor accepts the chat again. */

@@ -1,12 +1,8 @@
 import { createStore } from "zustand/vanilla";
+import { omitKey } from "../../entities/collections";
 import { createSerialQueue } from "./serialQueue";
 
 const EMPTY_STATE = { values: {}, errors: {} };
-
-function omitKey(object, key) {
-  const { [key]: _omitted, ...rest } = object;
-  return rest;
-}
 
 /**
  * A few small values, such as drafts, that are all read at start-up and then read synchronously. A change shows at once

@@ -13,7 +13,7 @@ describe("export", () => {
     return openSettings("Export my data", { server });
   }
 
-  it("case 24: shows the failure and shares nothing when the write fails", async () => {
+  it("regression case 24: shows the failure and shares nothing when the write fails", async () => {
     const { platform } = await openExport();
     platform.files.writeError = new Error("ENOSPC");
     await pressButton("Export everything");

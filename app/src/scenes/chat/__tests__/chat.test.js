@@ -142,7 +142,7 @@ describe("waiting", () => {
 });
 
 describe("the conversation", () => {
-  it("case 17: shows one bubble, marked sent, after a lost acknowledgement", async () => {
+  it("regression case 17: shows one bubble, marked sent, after a lost acknowledgement", async () => {
     const device = await openConversation();
     device.server.chat.listConnections(device.userId)[0].socket.isMuted = true;
     await sendMessage("hello");
@@ -154,7 +154,7 @@ describe("the conversation", () => {
     expect(screen.getByText(/^Sent \d/)).toBeOnTheScreen();
   });
 
-  it("case 22: keeps the box and Send in the view that avoids the keyboard", async () => {
+  it("regression case 22: keeps the box and Send in the view that avoids the keyboard", async () => {
     await openConversation();
     const avoidingView = screen.UNSAFE_getAllByType(KeyboardAvoidingView).find(({ props }) => props.behavior);
     expect(avoidingView.props.behavior).toBe("padding");

@@ -53,7 +53,7 @@ describe("the queue", () => {
     expect(screen.getByRole("button", { name: "Accept Riley" })).toBeDisabled();
   });
 
-  it("case 20: says so when another counsellor accepted first", async () => {
+  it("regression case 20: says so when another counsellor accepted first", async () => {
     const { server, userId, members } = await openConsole(["Jay"]);
     const [{ socket }] = server.chat.listConnections(userId);
     socket.isMuted = true;

@@ -90,7 +90,7 @@ describe("signing in", () => {
     expect([...platform.keyValueStorage.values.values()].join()).not.toContain(services.auth.getToken());
   });
 
-  test("shows the sign-in screen when a token survives reinstalling", async () => {
+  test("regression case 12: shows the sign-in screen when a token survives reinstalling", async () => {
     const { platform, server } = await launchSignedInDevice();
 
     const reinstalled = await launchDevice({
@@ -202,7 +202,7 @@ describe("after a 401", () => {
     }
   });
 
-  test("syncs the queue when the same account signs in", async () => {
+  test("regression case 13: syncs the queue when the same account signs in", async () => {
     const { services, server } = await launchExpiredDevice();
 
     await services.auth.logIn(CREDENTIALS);
@@ -212,7 +212,7 @@ describe("after a 401", () => {
     expect(services.drafts.getValue("journal/new")).toBe("Private");
   });
 
-  test("gives another account none of the data", async () => {
+  test("regression case 13: gives another account none of the data", async () => {
     const { services, server } = await launchExpiredDevice();
 
     await services.auth.logIn(OTHER_CREDENTIALS, { confirmWipe: async () => true });

@@ -108,7 +108,7 @@ describe("a member's socket", () => {
 });
 
 describe("the outbox", () => {
-  it("case 17: keeps one message when its acknowledgement is lost", async () => {
+  it("regression case 17: keeps one message when its acknowledgement is lost", async () => {
     const device = await launchChattingMember();
     listConnections(device)[0].socket.isMuted = true;
     sendText(device, "hello");
@@ -118,7 +118,7 @@ describe("the outbox", () => {
     expect(device.counsellor.listMessageBodies()).toEqual(["hello"]);
   });
 
-  it("case 18: delivers A, B and C in order after a reconnect", async () => {
+  it("regression case 18: delivers A, B and C in order after a reconnect", async () => {
     const device = await launchChattingMember();
     await setOnline(device, false);
     ["A", "B", "C"].forEach((text) => sendText(device, text));
@@ -188,7 +188,7 @@ describe("the outbox", () => {
 });
 
 describe("a member's session", () => {
-  it("case 19: shows two replies once after a drop of 60 s", async () => {
+  it("regression case 19: shows two replies once after a drop of 60 s", async () => {
     const device = await launchChattingMember();
     await device.counsellor.sendMessage(device.sessionId, "before");
     await setOnline(device, false);
@@ -243,7 +243,7 @@ describe("a member's session", () => {
 });
 
 describe("a counsellor", () => {
-  it("case 20: loses a simultaneous accept, and cannot read the chat", async () => {
+  it("regression case 20: loses a simultaneous accept, and cannot read the chat", async () => {
     const winner = await launchCounsellor();
     const loser = await launchCounsellor({ server: winner.server, email: "theo@example.com" });
     const member = await connectWaitingMember(winner.server, "Jay");

@@ -14,7 +14,7 @@ async function readExport({ services, platform }) {
   return JSON.parse(platform.sharing.sharedFiles[0].text);
 }
 
-it("case 24: has written parseable JSON before sharing", async () => {
+it("regression case 24: has written parseable JSON before sharing", async () => {
   expect(await readExport(await launchExportDevice())).toEqual({
     chats: CHATS,
     device_data: { unsynced_changes: [], flagged_items: [], drafts: {} },

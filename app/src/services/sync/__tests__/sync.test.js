@@ -170,7 +170,7 @@ describe("the queue", () => {
 });
 
 describe("conflicts", () => {
-  test("a normal edit wins over an earlier one that was timestamped a year ahead", async () => {
+  test("regression case 14: a normal edit wins over an earlier one that was timestamped a year ahead", async () => {
     let skewMs = 0;
     const phone = await launchMemberWithWorry({ getDeviceTime: () => Date.now() + skewMs });
     const tablet = await launchMember();
@@ -211,7 +211,7 @@ describe("conflicts", () => {
     expect(listServerRows("mood_entries")).toMatchObject([{ mood: 4 }]);
   });
 
-  test("a device gets an entry that was made before its last pull and uploaded after it", async () => {
+  test("regression case 15: a device gets an entry that was made before its last pull and uploaded after it", async () => {
     const [phone, tablet] = [await launchMember(), await launchMember()];
     phone.network.setOnline(false);
     await phone.store.saveRow("journal_entries", { body: "Made at 09:00" });
