@@ -36,3 +36,7 @@ export async function setSlider(label, value) {
     await act(async () => fireEvent(slider, "accessibilityAction", { nativeEvent }));
   }
 }
+
+export function setOnline({ platform }, isOnline) {
+  return act(async () => platform.network.setOnline(isOnline));
+}

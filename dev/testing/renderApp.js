@@ -1,4 +1,4 @@
-import { act, render } from "@testing-library/react-native";
+import { act, render, screen } from "@testing-library/react-native";
 
 import { AppProviders } from "../../app/src/AppProviders";
 import { RootNavigator } from "../../app/src/navigation/RootNavigator";
@@ -18,4 +18,12 @@ export async function mountApp({ services }) {
 export async function renderApp({ services }) {
   await mountApp({ services });
   await act(() => Promise.all([services.sync.syncNow(), services.serviceInfo.refresh()]));
+}
+
+/** Kills the rendered app and renders its next launch, whose device it returns. */
+export async function relaunchApp(device) {
+  screen.unmount();
+  const nextDevice = await device.restart();
+  await renderApp(nextDevice);
+  return nextDevice;
 }

@@ -1,7 +1,7 @@
 import { signIn, signOut } from "../../dev/seed/accounts";
-import { pressButton } from "../support/controls";
+import { fillField, pressButton } from "../support/controls";
 import { openSettingsPage, switchAppAndReturn, typeWorry } from "../support/safety";
-import { fillField, PASSWORD, readRecoveryCode } from "../support/settings";
+import { PASSWORD, readRecoveryCode } from "../support/settings";
 import { createUniqueEmail, expect, setOffline, test } from "../support/test";
 
 async function captureAt(capture, locator, name) {

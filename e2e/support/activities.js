@@ -9,3 +9,9 @@ export async function openActivity(page, title) {
 export function getEntryInput(page) {
   return page.getByRole("textbox", { name: "Your entry" });
 }
+
+export async function typeJournalEntry(page, body) {
+  await openActivity(page, "Journal");
+  await pressButton(page, "Start a blank page");
+  await getEntryInput(page).fill(body);
+}

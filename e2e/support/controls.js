@@ -7,6 +7,10 @@ export function pressButton(page, name) {
   return getButton(page, name).click();
 }
 
+export function fillField(page, name, value) {
+  return page.getByRole("textbox", { name, exact: true }).fill(value);
+}
+
 export function openTab(page, name) {
   return page.getByRole("tab", { name }).click();
 }

@@ -1,13 +1,11 @@
 import { readFile } from "node:fs/promises";
 
-import { pressButton } from "./controls";
+import { fillField, pressButton } from "./controls";
 import { openSettingsPage } from "./safety";
 
 export const PASSWORD = "purple kettle window";
 
-export function fillField(page, name, value) {
-  return page.getByRole("textbox", { name, exact: true }).fill(value);
-}
+
 
 /** Opens a new device and enters the mailed code. Returns its page. */
 export async function signInWithCode(fretless, email) {

@@ -1,9 +1,9 @@
 import { createChatClient } from "../../dev/testing/chatClient";
 import { openChatSocket } from "../../dev/testing/chatSocket";
 import { test as chatTest } from "../support/chat";
-import { getButton, pressButton } from "../support/controls";
+import { fillField, getButton, pressButton } from "../support/controls";
 import { openSettingsPage, SAFETY_PLAN, switchAppAndReturn, typeWorry } from "../support/safety";
-import { fillField, PASSWORD, readSharedFile } from "../support/settings";
+import { PASSWORD, readSharedFile } from "../support/settings";
 import { expect, getDayBeforeToday, requestApi, test } from "../support/test";
 
 const MEMBER_TABLES = ["accounts", "worries", "mood_entries", "journal_entries", "goals", "safety_plans"];

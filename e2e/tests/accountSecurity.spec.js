@@ -1,8 +1,7 @@
-import { getButton, pressButton } from "../support/controls";
+import { fillField, getButton, pressButton } from "../support/controls";
 import { openSettingsPage, switchAppAndReturn } from "../support/safety";
 import {
   enableTwoStep,
-  fillField,
   PASSWORD,
   readRecoveryCode,
   signInWithCode,

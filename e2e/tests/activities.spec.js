@@ -1,4 +1,4 @@
-import { getEntryInput, openActivity } from "../support/activities";
+import { getEntryInput, openActivity, typeJournalEntry } from "../support/activities";
 import { getButton, pressButton } from "../support/controls";
 import { expect, listRows, setOffline, test } from "../support/test";
 
@@ -10,9 +10,7 @@ test("acceptance check 7: Airplane mode, create a journal entry, reconnect", asy
   await openActivity(secondPage, "Journal");
 
   await setOffline(page, true);
-  await openActivity(page, "Journal");
-  await pressButton(page, "Start a blank page");
-  await getEntryInput(page).fill("Written on the bus");
+  await typeJournalEntry(page, "Written on the bus");
   await pressButton(page, "Save entry");
   await expect(getButton(page, /Written on the bus$/)).toBeVisible();
   expect(await listRows(account, "journal_entries")).toEqual([]);

@@ -1,4 +1,4 @@
-import { getButton, openTab, pressButton } from "../support/controls";
+import { fillField, getButton, openTab, pressButton } from "../support/controls";
 import { setFontScale } from "../support/fontScale";
 import { expect, listRows, test } from "../support/test";
 
@@ -48,7 +48,7 @@ test.describe("regression case 23: 200% text at 320 pt wide", () => {
     const account = await fretless.createMember();
     const page = await openWithLargeText(fretless, account);
     await openWorryEditor(page);
-    await page.getByRole("textbox", { name: "Name your worry" }).fill("Exam stress");
+    await fillField(page, "Name your worry", "Exam stress");
     await page.getByRole("checkbox", { name: "Anxiety" }).click();
 
     await pressWithoutScrolling(page, "Save my worry");

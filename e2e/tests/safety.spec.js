@@ -1,15 +1,9 @@
+import { typeJournalEntry } from "../support/activities";
 import { getButton, openTab, pressButton } from "../support/controls";
 import { enableAppLock, enterPin, openSafetyPlan, PIN, switchAppAndReturn, typeWorry } from "../support/safety";
 import { expect, listRows, setOffline, test } from "../support/test";
 
 const getSupportCard = (page) => page.getByRole("dialog", { name: "You don’t have to face this on your own" });
-
-async function typeJournalEntry(page, body) {
-  await openTab(page, "Activities");
-  await pressButton(page, /^Journal,/);
-  await pressButton(page, "Start a blank page");
-  await page.getByRole("textbox", { name: "Your entry" }).fill(body);
-}
 
 async function swipeDown(page, locator) {
   const { x, y } = await locator.boundingBox();

@@ -1,16 +1,16 @@
-import { getButton, openTab, pressButton } from "../support/controls";
+import { fillField, getButton, openTab, pressButton } from "../support/controls";
 import { createUniqueEmail, expect, setOffline, test } from "../support/test";
 
 test("a newcomer creates an account with an e-mailed code and reaches the quiz", async ({ fretless }) => {
   const email = createUniqueEmail();
   const page = await fretless.openDevice();
   await pressButton(page, "Create account");
-  await page.getByRole("textbox", { name: "Nickname" }).fill("Riley");
+  await fillField(page, "Nickname", "Riley");
   await page.getByRole("radio", { name: "15–17" }).click();
-  await page.getByRole("textbox", { name: "E-mail" }).fill(` ${email.toUpperCase()} `);
+  await fillField(page, "E-mail", ` ${email.toUpperCase()} `);
 
   const code = await fretless.receiveCode(email, () => pressButton(page, "Send my code"));
-  await page.getByRole("textbox", { name: "Six-digit code" }).fill(code);
+  await fillField(page, "Six-digit code", code);
 
   await expect(page.getByRole("heading", { name: "Hi, Riley" })).toBeVisible();
 });
@@ -22,8 +22,8 @@ test("a member signs in on another device with a password and finds their worry"
 
   await pressButton(page, "Sign in");
   await pressButton(page, "Use a password instead");
-  await page.getByRole("textbox", { name: "E-mail" }).fill(email);
-  await page.getByRole("textbox", { name: "Password" }).fill(password);
+  await fillField(page, "E-mail", email);
+  await fillField(page, "Password", password);
   await pressButton(page, "Sign in");
 
   await expect(getButton(page, /^Exam stress/)).toBeVisible();
@@ -38,7 +38,7 @@ test("acceptance check 8: Airplane mode, tap Log out", async ({ fretless, backen
   await setOffline(page, true);
   await openTab(page, "Worries");
   await pressButton(page, "Make a worry");
-  await page.getByRole("textbox", { name: "Name your worry" }).fill("Not synced");
+  await fillField(page, "Name your worry", "Not synced");
   await page.getByRole("checkbox", { name: "Stress" }).click();
   await pressButton(page, "Save my worry");
   await pressButton(page, "Done");

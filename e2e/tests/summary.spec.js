@@ -7,8 +7,9 @@ import {
   MAX_SUMMARY_NOTE_LENGTH,
   MAX_SUMMARY_WORRY_COUNT,
 } from "../../app/src/entities/summary";
+import { fillField } from "../support/controls";
 import { openSettingsPage } from "../support/safety";
-import { fillField, readSharedFile } from "../support/settings";
+import { readSharedFile } from "../support/settings";
 import { expect, test } from "../support/test";
 
 /** Leaves room for a phone whose renderer draws the page larger than Chromium does. */

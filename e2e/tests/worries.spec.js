@@ -1,10 +1,10 @@
-import { getButton, openTab, pressButton, setSlider } from "../support/controls";
+import { fillField, getButton, openTab, pressButton, setSlider } from "../support/controls";
 import { expect, listRows, requestApi, setOffline, test } from "../support/test";
 
 async function fillNewWorry(page, title) {
   await openTab(page, "Worries");
   await pressButton(page, "Make a worry");
-  await page.getByRole("textbox", { name: "Name your worry" }).fill(title);
+  await fillField(page, "Name your worry", title);
   await page.getByRole("checkbox", { name: "Anxiety" }).click();
 }
 

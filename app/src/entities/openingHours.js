@@ -14,9 +14,9 @@ export function isServiceOpen(service, time) {
 }
 
 function formatHour(time) {
-  const moment = dayjs(time);
-  if (moment.format("HH:mm") === "00:00") return "midnight";
-  return moment.format(moment.minute() === 0 ? "h a" : "h:mm a");
+  const localTime = dayjs(time);
+  if (localTime.format("HH:mm") === "00:00") return "midnight";
+  return localTime.format(localTime.minute() === 0 ? "h a" : "h:mm a");
 }
 
 /** Returns, for example, "today at 5 pm", or null if `service` lists no later opening. */

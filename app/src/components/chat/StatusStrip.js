@@ -1,7 +1,7 @@
 import { View } from "react-native";
 
-import { useIsScreenVisible } from "../../hooks/chat";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
+import { useIsScreenVisible } from "../../hooks/useIsScreenVisible";
 import { Icon } from "../ui/Icon";
 import { ContentColumn } from "../ui/ScreenBody";
 import { Text } from "../ui/Text";

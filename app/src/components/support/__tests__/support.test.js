@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { BackHandler, Platform } from "react-native";
 
 import { createFakeServer } from "../../../../../dev/fakeServer";
-import { pressButton, pressControl, typeInto } from "../../../../../dev/testing/interactions";
+import { pressButton, pressControl, setOnline, typeInto } from "../../../../../dev/testing/interactions";
 import { renderApp } from "../../../../../dev/testing/renderApp";
 import { launchDevice, launchSignedInDevice } from "../../../../../dev/testing/testDevice";
 
@@ -71,7 +71,7 @@ describe("support card", () => {
 
   test("says when chat needs a connection", async () => {
     const { platform } = await renderCard();
-    await act(async () => platform.network.setOnline(false));
+    await setOnline({ platform }, false);
     expect(screen.getByRole("button", { name: "Chat needs a connection" })).toBeVisible();
   });
 

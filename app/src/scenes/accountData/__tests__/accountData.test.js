@@ -1,8 +1,8 @@
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { HttpError } from "../../../../../dev/fakeServer";
 import { createAccountServer, openSettings } from "../../../../../dev/testing/accountRoutes";
-import { pressButton, pressControl, typeInto } from "../../../../../dev/testing/interactions";
+import { pressButton, pressControl, setOnline, typeInto } from "../../../../../dev/testing/interactions";
 import { createWorryFields } from "../../../../../dev/testing/testDevice";
 import { getLocalDay } from "../../../entities/days";
 
@@ -37,7 +37,7 @@ describe("export", () => {
 
   it("says that it needs a connection", async () => {
     const { platform } = await openExport();
-    await act(async () => platform.network.setOnline(false));
+    await setOnline({ platform }, false);
     await pressButton("Export everything");
     expect(await screen.findByText(/We can’t reach Fretless/)).toBeOnTheScreen();
   });
@@ -109,7 +109,7 @@ describe("deletion", () => {
 
   it("is disabled offline", async () => {
     const { platform } = await openSettings("Delete account");
-    await act(async () => platform.network.setOnline(false));
+    await setOnline({ platform }, false);
     expect(screen.getByRole("button", { name: "Delete my account" })).toBeDisabled();
   });
 

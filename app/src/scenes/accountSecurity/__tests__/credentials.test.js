@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { HttpError } from "../../../../../dev/fakeServer";
 import { createAccountServer, listRequestBodies, openSettings } from "../../../../../dev/testing/accountRoutes";
 import { pressButton, typeInto } from "../../../../../dev/testing/interactions";
-import { renderApp } from "../../../../../dev/testing/renderApp";
+import { relaunchApp, renderApp } from "../../../../../dev/testing/renderApp";
 import { launchSignedInDevice } from "../../../../../dev/testing/testDevice";
 
 const NEW_PASSWORD = "purple kettle window";
@@ -101,8 +101,7 @@ describe("two-step sign-in", () => {
     const device = await launchSignedInDevice({ server: createAccountServer() });
     await renderApp(device);
     await pressButton("Hide this tip");
-    screen.unmount();
-    await renderApp(await device.restart());
+    await relaunchApp(device);
     expect(screen.queryByText("Can others read your e-mail?")).toBeNull();
   });
 });

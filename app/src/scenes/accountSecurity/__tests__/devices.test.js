@@ -8,7 +8,7 @@ import {
   openSettings,
 } from "../../../../../dev/testing/accountRoutes";
 import { pressButton } from "../../../../../dev/testing/interactions";
-import { renderApp } from "../../../../../dev/testing/renderApp";
+import { relaunchApp, renderApp } from "../../../../../dev/testing/renderApp";
 import { launchSignedInDevice } from "../../../../../dev/testing/testDevice";
 
 const NOTICE_TITLE = "A new device signed in";
@@ -37,8 +37,7 @@ it("keeps the notice after the new device has logged out and the app has restart
   const device = await openHome();
   await reportSignIn(device, [NEW_PHONE]);
   await reportSignIn(device, []);
-  screen.unmount();
-  await renderApp(await device.restart());
+  await relaunchApp(device);
   expect(screen.getByText(/^Pixel 8, 9 Jan 2027/)).toBeOnTheScreen();
 });
 

@@ -1,7 +1,7 @@
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { HttpError } from "../../../../../dev/fakeServer";
-import { pressButton, pressControl, typeInto } from "../../../../../dev/testing/interactions";
+import { pressButton, pressControl, setOnline, typeInto } from "../../../../../dev/testing/interactions";
 import { renderApp } from "../../../../../dev/testing/renderApp";
 import { launchDevice, launchSignedInDevice, TEST_EMAIL, TEST_PASSWORD } from "../../../../../dev/testing/testDevice";
 
@@ -82,7 +82,7 @@ describe("signing in", () => {
 
   it("keeps the typed address when the server cannot be reached", async () => {
     const { platform } = await renderSignedOutApp();
-    await act(async () => platform.network.setOnline(false));
+    await setOnline({ platform }, false);
     await submitPassword(TEST_EMAIL, TEST_PASSWORD);
     await screen.findByText(/We can’t reach Fretless/);
     expect(screen.getByLabelText("E-mail")).toHaveDisplayValue(TEST_EMAIL);

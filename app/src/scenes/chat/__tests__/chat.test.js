@@ -4,13 +4,15 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 
 import { createFakeServer } from "../../../../../dev/fakeServer";
 import { connectCounsellor, connectWaitingMember } from "../../../../../dev/testing/chatUsers";
-import { pressButton, pressControl, typeInto } from "../../../../../dev/testing/interactions";
+import { pressButton, pressControl, setOnline, typeInto } from "../../../../../dev/testing/interactions";
 import { renderApp } from "../../../../../dev/testing/renderApp";
 import { launchSignedInDevice } from "../../../../../dev/testing/testDevice";
 
 const HOUR_MS = 3_600_000;
 
-const setOnline = ({ platform }, isOnline) => act(async () => platform.network.setOnline(isOnline));
+// The message list renders in batches on a timer, which would otherwise fire outside `act`.
+jest.useFakeTimers();
+
 const sendEvent = ({ counsellor, session_id }, event) => act(async () => counsellor.send({ session_id, ...event }));
 const sendReply = ({ counsellor, session_id }, body) => act(() => counsellor.sendMessage(session_id, body));
 

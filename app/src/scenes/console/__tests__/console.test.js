@@ -2,7 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 import { Dimensions } from "react-native";
 
 import { connectCounsellor, connectWaitingMember } from "../../../../../dev/testing/chatUsers";
-import { pressButton, pressControl, typeInto } from "../../../../../dev/testing/interactions";
+import { pressButton, pressControl, setOnline, typeInto } from "../../../../../dev/testing/interactions";
 import { renderApp } from "../../../../../dev/testing/renderApp";
 import { launchSignedInDevice } from "../../../../../dev/testing/testDevice";
 
@@ -132,7 +132,7 @@ describe("a session", () => {
     const { platform } = await openSession();
     await pressButton("Close chat");
     await typeInto("Close note (optional)", "Talked about sleep.");
-    await act(async () => platform.network.setOnline(false));
+    await setOnline({ platform }, false);
     await pressButton("Save and close");
     expect(screen.getByText(/^We can’t reach Fretless/)).toBeOnTheScreen();
     expect(screen.getByLabelText("Close note (optional)")).toHaveDisplayValue("Talked about sleep.");

@@ -1,6 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 
-import { pressButton, pressControl, typeInto } from "../../../../../dev/testing/interactions";
+import { pressButton, pressControl, typeInto, waitForTransition } from "../../../../../dev/testing/interactions";
 import { launchMemberAt } from "../../../../../dev/testing/launchMemberAt";
 import { mountApp, renderApp } from "../../../../../dev/testing/renderApp";
 import { launchDevice, TEST_PASSWORD } from "../../../../../dev/testing/testDevice";
@@ -103,6 +103,7 @@ test("opens today's check-in when the reminder is tapped", async () => {
   const { platform } = await renderHome();
 
   await act(async () => platform.notifier.tap());
+  await waitForTransition();
 
   expect(screen.getByRole("button", { name: "Save check-in" })).toBeOnTheScreen();
 });

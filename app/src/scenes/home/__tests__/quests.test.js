@@ -1,14 +1,12 @@
-import { act, render, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
-import { pressButton, pressControl } from "../../../../../dev/testing/interactions";
+import { pressButton, pressControl, setOnline } from "../../../../../dev/testing/interactions";
 import { launchMemberAt } from "../../../../../dev/testing/launchMemberAt";
 import { createQuestTemplate } from "../../../../../dev/testing/questTemplates";
-import { renderApp } from "../../../../../dev/testing/renderApp";
-import { AppProviders } from "../../../AppProviders";
+import { mountApp, renderApp } from "../../../../../dev/testing/renderApp";
 import { QUEST_ACTIVITIES } from "../../../components/plan/questActivities";
 import { listDaysEnding } from "../../../entities/days";
 import { ENUMS } from "../../../entities/generated/contract";
-import { RootNavigator } from "../../../navigation/RootNavigator";
 
 const NOW = "2026-01-11T18:00";
 const TEMPLATES = [
@@ -77,17 +75,13 @@ test("celebrates the tick that reaches a new level", async () => {
 
 test("shows the right level, with an unsynced tick, before the history has loaded", async () => {
   const device = await renderQuests({ rows: { quests: createDoneQuests(400, 10) } });
-  await act(async () => device.platform.network.setOnline(false));
+  await setOnline(device, false);
   await pressControl("checkbox", "Wave at someone");
   screen.unmount();
   const { services, platform } = await device.restart();
   platform.keyValueStorage.pause();
 
-  render(
-    <AppProviders services={services}>
-      <RootNavigator />
-    </AppProviders>,
-  );
+  await mountApp({ services });
 
   expect(await screen.findByText("Level 41")).toBeOnTheScreen();
   expect(screen.getByText("15 / 100 XP")).toBeOnTheScreen();
@@ -97,7 +91,7 @@ test("shows the right level, with an unsynced tick, before the history has loade
 test("draws the next day's quests without a connection", async () => {
   const { services, platform, setTime } = await renderQuests();
   await pressControl("checkbox", "Stretch");
-  await act(async () => platform.network.setOnline(false));
+  await setOnline({ platform }, false);
   await act(async () => platform.appState.setActive(false));
 
   setTime("2026-01-12T07:00");

@@ -2,8 +2,8 @@ import { screen } from "@testing-library/react-native";
 import { Image } from "react-native";
 
 import { createContentItem } from "../../../../../dev/testing/contentItems";
-import { pressButton, pressControl } from "../../../../../dev/testing/interactions";
-import { listRowTitles, openRow, renderItem, renderLibrary, setOnline } from "./renderLibrary";
+import { pressButton, pressControl, setOnline } from "../../../../../dev/testing/interactions";
+import { listRowTitles, openRow, renderItem, renderLibrary } from "./renderLibrary";
 
 const article = createContentItem("Sleep");
 

@@ -1,22 +1,22 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { HttpError, createFakeServer } from "../../../../../dev/fakeServer";
 import { createContentItem, createMediaItem } from "../../../../../dev/testing/contentItems";
-import { pressButton, pressControl } from "../../../../../dev/testing/interactions";
+import { pressButton, pressControl, setOnline, typeInto } from "../../../../../dev/testing/interactions";
 import { createWorryFields } from "../../../../../dev/testing/testDevice";
-import { listRowTitles, openRow, renderLibrary, setOnline } from "./renderLibrary";
+import { listRowTitles, openRow, renderLibrary } from "./renderLibrary";
 
 const article = createContentItem("exams", { title: "Exam week", topic: ["school"], tags: ["anxiety"] });
 const podcast = createMediaItem("switch-off", { title: "Switching off", topic: ["sleep"] });
 const items = [article, podcast];
 
-const searchFor = (query) => fireEvent.changeText(screen.getByLabelText("Search the library"), query);
+const searchFor = (query) => typeInto("Search the library", query);
 
 test("narrows the list as the member types, without a request", async () => {
   const { server } = await renderLibrary(items);
   const requestCount = server.requests.length;
 
-  searchFor("ÉXA");
+  await searchFor("ÉXA");
 
   expect(listRowTitles()).toEqual(["Exam week"]);
   expect(server.requests).toHaveLength(requestCount);
@@ -33,7 +33,7 @@ test("filters by type", async () => {
 test("clears a search and a filter that match nothing", async () => {
   await renderLibrary(items);
   await pressControl("radio", "Podcasts");
-  searchFor("exam");
+  await searchFor("exam");
 
   await pressButton("Show everything");
 
@@ -42,7 +42,7 @@ test("clears a search and a filter that match nothing", async () => {
 
 test("offers help instead of an empty result for a risk phrase", async () => {
   await renderLibrary(items);
-  searchFor("i want to die");
+  await searchFor("i want to die");
   expect(screen.queryByText("Nothing matches that")).toBeNull();
 
   await pressButton("Talk to someone now");

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { createContentItem, createMediaItem } from "../../../../../dev/testing/contentItems";
-import { pressButton, pressControl } from "../../../../../dev/testing/interactions";
-import { openRow, renderItem, setOnline } from "./renderLibrary";
+import { pressButton, pressControl, setOnline } from "../../../../../dev/testing/interactions";
+import { openRow, renderItem } from "./renderLibrary";
 
 const podcast = createMediaItem("Calm");
 const video = createMediaItem("Clip", { type: "video", captions: [{ start_s: 2, end_s: 4, text: "Breathe out." }] });

@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { createFakeServer } from "../../../../../dev/fakeServer";
 import { pressButton, pressControl } from "../../../../../dev/testing/interactions";
@@ -21,8 +21,6 @@ export async function renderItem(item, otherItems = []) {
   await openRow(item);
   return device;
 }
-
-export const setOnline = (device, isOnline) => act(async () => device.platform.network.setOnline(isOnline));
 
 const FAVOURITE_PREFIX = /^Favourite: /;
 

@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { pressButton, pressControl, typeInto } from "../../../../../dev/testing/interactions";
 import { launchMemberAt } from "../../../../../dev/testing/launchMemberAt";
-import { renderApp } from "../../../../../dev/testing/renderApp";
+import { relaunchApp, renderApp } from "../../../../../dev/testing/renderApp";
 import { createWorryFields } from "../../../../../dev/testing/testDevice";
 
 const NOW = "2026-01-11T18:00";
@@ -73,9 +73,8 @@ describe("the check-in", () => {
   test("offers an unsaved note again after a restart", async () => {
     const device = await startCheckIn();
     await typeInto(NOTE_LABEL, "Half a thought");
-    screen.unmount();
 
-    await renderApp(await device.restart());
+    await relaunchApp(device);
     await pressControl("tab", "Mood");
     await pressButton("Unsaved check-in, Today");
 

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { pressButton, pressControl } from "../../../../../dev/testing/interactions";
-import { renderApp } from "../../../../../dev/testing/renderApp";
+import { relaunchApp, renderApp } from "../../../../../dev/testing/renderApp";
 import { launchSignedInDevice } from "../../../../../dev/testing/testDevice";
 
 async function answerQuestions(answerLabels) {
@@ -22,7 +22,6 @@ it("shows the stage for the five answers", async () => {
 
 it("resumes at the same question after the app is killed", async () => {
   const device = await answerQuestions(["Sort of", "Sort of"]);
-  screen.unmount();
-  await renderApp(await device.restart());
+  await relaunchApp(device);
   expect(screen.getByText("Question 3 of 5")).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 
-import { pressButton, typeInto } from "../../../../../dev/testing/interactions";
+import { pressButton, setOnline, typeInto } from "../../../../../dev/testing/interactions";
 import { renderApp } from "../../../../../dev/testing/renderApp";
 import { launchSignedInDevice } from "../../../../../dev/testing/testDevice";
 
@@ -16,7 +16,7 @@ const getPlan = ({ services }) => services.store.getRows("safety_plans")[0];
 
 test("keeps what was typed offline through a kill, with no button pressed", async () => {
   const device = await renderPlan();
-  await act(async () => device.platform.network.setOnline(false));
+  await setOnline(device, false);
   await pressButton("Start my plan");
   await typeInto("My warning signs 1", "  I go quiet ");
   screen.unmount();

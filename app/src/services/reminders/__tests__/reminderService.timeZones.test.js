@@ -1,9 +1,7 @@
+import { flushPromises } from "../../../../../dev/testing/flushPromises";
 import { launchMemberAt } from "../../../../../dev/testing/launchMemberAt";
 
 const NOW = "2027-03-13T12:00";
-
-/** The service updates the schedule in promise callbacks only, which all run before the next macrotask. */
-const flushPromises = () => new Promise((resolve) => setImmediate(resolve));
 
 async function launchWithReminder() {
   const device = await launchMemberAt(NOW);

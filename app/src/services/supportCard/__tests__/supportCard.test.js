@@ -1,22 +1,20 @@
+import { flushPromises } from "../../../../../dev/testing/flushPromises";
 import { createWorryFields, launchSignedInDevice } from "../../../../../dev/testing/testDevice";
 
 const RISK_TEXT = "Long day. I want to die.";
 
-/** The fake storage resolves in microtasks, so one macrotask completes every check and write. */
-const flushTasks = () => new Promise((resolve) => setImmediate(resolve));
-
 async function getPendingKind({ services }) {
-  await flushTasks();
+  await flushPromises();
   return services.supportCard.state.getState().values.pending ?? null;
 }
 
 async function acknowledgeCard(device) {
-  await flushTasks();
+  await flushPromises();
   await device.services.supportCard.acknowledge();
 }
 
 async function restartDevice(device) {
-  await flushTasks();
+  await flushPromises();
   return device.restart();
 }
 
@@ -192,7 +190,7 @@ describe("privacy", () => {
 
   test("sends no request and writes no log line for a match in a draft", async () => {
     const spies = ["debug", "info", "log", "warn", "error"].map((method) => jest.spyOn(console, method));
-    await flushTasks();
+    await flushPromises();
     const requestCount = device.server.requests.length;
 
     typeDraft(device, "journal/new", RISK_TEXT)();
@@ -208,7 +206,7 @@ describe("privacy", () => {
 
   test("stores no copy of the text", async () => {
     typeDraft(device, "journal/new", RISK_TEXT)();
-    await flushTasks();
+    await flushPromises();
     const keysWithText = [...device.platform.keyValueStorage.values].filter(([, value]) => /\bdie\b/.test(value));
     expect(keysWithText.map(([key]) => key)).toEqual(["account/drafts/journal/new"]);
   });
