@@ -1,6 +1,6 @@
 import dayjs from "dayjs";
 
-import { foldText, parseQuery } from "./librarySearch";
+import { foldText, parseQuery } from "./searchTerms";
 
 export const JOURNAL_DRAFT_PREFIX = "journal/";
 export const THOUGHT_CHECK_DRAFT_KEY = `${JOURNAL_DRAFT_PREFIX}thought-check`;

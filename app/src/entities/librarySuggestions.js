@@ -1,4 +1,5 @@
-import { parseQuery, rankByScore, scoreTerm } from "./librarySearch";
+import { rankByScore, scoreTerm } from "./librarySearch";
+import { parseQuery } from "./searchTerms";
 
 const SUGGESTION_COUNT = 5;
 const RELATED_ITEM_COUNT = 3;

@@ -6,6 +6,9 @@ import { pressButton, pressControl, setOnline, typeInto } from "../../../../../d
 import { renderApp } from "../../../../../dev/testing/renderApp";
 import { launchSignedInDevice } from "../../../../../dev/testing/testDevice";
 
+// The message list renders in batches on a timer, which would otherwise fire outside `act`.
+jest.useFakeTimers();
+
 const sendMemberMessage = (member, body) => act(() => member.sendMessage(member.sessionId, body));
 
 async function openConsole(nicknames = [], { width = 1024 } = {}) {

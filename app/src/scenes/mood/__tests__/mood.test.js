@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
+import { deleteOnSecondDevice } from "../../../../../dev/testing/deleteOnSecondDevice";
 import { pressButton, pressControl, typeInto } from "../../../../../dev/testing/interactions";
 import { launchMemberAt } from "../../../../../dev/testing/launchMemberAt";
 import { relaunchApp, renderApp } from "../../../../../dev/testing/renderApp";
@@ -79,6 +80,19 @@ describe("the check-in", () => {
     await pressButton("Unsaved check-in, Today");
 
     expect(screen.getByLabelText(NOTE_LABEL)).toHaveDisplayValue("Half a thought");
+  });
+
+  test("saves the note when another device deletes the day's entry during the edit", async () => {
+    const device = await openMoodTab([{ logged_for: "2026-01-11", mood: 4 }]);
+    await pressButton(/^Today: Good/);
+    await pressControl("radio", "Low");
+    await typeInto(NOTE_LABEL, "Half a thought");
+    await deleteOnSecondDevice(device, "mood_entries");
+    device.setTime("2026-01-11T18:01");
+
+    await pressButton("Save check-in");
+
+    expect(device.server.listRows(device.email, "mood_entries")).toMatchObject([{ mood: 2, note: "Half a thought" }]);
   });
 
   test("keeps the note on screen when the save fails", async () => {
