@@ -5,8 +5,6 @@ import { openSettingsPage } from "./safety";
 
 export const PASSWORD = "purple kettle window";
 
-
-
 /** Opens a new device and enters the mailed code. Returns its page. */
 export async function signInWithCode(fretless, email) {
   const page = await fretless.openDevice();

@@ -1,12 +1,6 @@
 import { fillField, getButton, pressButton } from "../support/controls";
 import { openSettingsPage, switchAppAndReturn } from "../support/safety";
-import {
-  enableTwoStep,
-  PASSWORD,
-  readRecoveryCode,
-  signInWithCode,
-  submitPassword,
-} from "../support/settings";
+import { enableTwoStep, PASSWORD, readRecoveryCode, signInWithCode, submitPassword } from "../support/settings";
 import { createUniqueEmail, expect, requestApi, test } from "../support/test";
 
 const WORRY_ROWS = { worries: [{ title: "Exam stress" }] };

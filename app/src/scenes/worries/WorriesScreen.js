@@ -3,6 +3,7 @@ import Sparkles from "lucide-react-native/icons/sparkles";
 import { useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 
+import { OrphanedDrafts } from "../../components/forms/OrphanedDrafts";
 import { SyncStatus } from "../../components/sync/SyncStatus";
 import { Button } from "../../components/ui/Button";
 import { EmptyState } from "../../components/ui/EmptyState";
@@ -11,7 +12,7 @@ import { ContentColumn } from "../../components/ui/ScreenBody";
 import { SegmentedControl } from "../../components/ui/SegmentedControl";
 import { Skeleton } from "../../components/ui/Skeleton";
 import { TabScreen } from "../../components/ui/TabScreen";
-import { selectWorries } from "../../entities/worries";
+import { selectWorries, WORRY_DRAFT_PREFIX } from "../../entities/worries";
 import { useIsAwaitingFirstPull } from "../../hooks/useIsAwaitingFirstPull";
 import { useRows } from "../../hooks/useRows";
 import { GUTTER, MAX_CONTENT_WIDTH } from "../../styles/tokens";
@@ -89,11 +90,22 @@ export function WorriesScreen({ navigation }) {
   const openEditor = () => navigation.navigate("WorryEditor");
   const openWorry = ({ id }) => navigation.navigate("WorryDetail", { worryId: id });
   const headerProps = { title: "Your worries", subtitle: "Name it, face it, shrink it" };
+  const notices = (
+    <>
+      <SyncStatus />
+      <OrphanedDrafts
+        table="worries"
+        draftPrefix={WORRY_DRAFT_PREFIX}
+        noun="worry"
+        onOpen={(worryId) => navigation.navigate("WorryEditor", { worryId })}
+      />
+    </>
+  );
 
   if (allWorries.length === 0) {
     return (
       <TabScreen {...headerProps}>
-        <SyncStatus />
+        {notices}
         <NoWorries onCreate={openEditor} />
       </TabScreen>
     );
@@ -109,7 +121,7 @@ export function WorriesScreen({ navigation }) {
         ListFooterComponent: <HelpfulStrategiesLink onPress={() => navigation.navigate("HelpfulStrategies")} />,
       }}
     >
-      <SyncStatus />
+      {notices}
       <SegmentedControl label="Worries to show" options={STATUS_OPTIONS} value={status} onChange={setStatus} />
       {worries.length === 0 && <EmptyState avatar={RESTING_AVATAR} {...EMPTY_LIST_TEXTS[status]} />}
     </TabScreen>

@@ -2,7 +2,7 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { deleteOnSecondDevice } from "../../../../../dev/testing/deleteOnSecondDevice";
 import { pressButton, pressControl, setSlider, typeInto } from "../../../../../dev/testing/interactions";
-import { renderApp } from "../../../../../dev/testing/renderApp";
+import { relaunchApp, renderApp } from "../../../../../dev/testing/renderApp";
 import { createWorryFields, launchSignedInDevice, TEST_EMAIL } from "../../../../../dev/testing/testDevice";
 
 async function openEditor(device) {
@@ -83,6 +83,25 @@ describe("an edit of a worry that another device deletes", () => {
         { title: "Exam stress", notes: "Maths on Monday" },
       ]),
     );
+  });
+
+  it("opens from the list after a restart", async () => {
+    const device = await typeNotesAndPullDelete();
+    await relaunchApp(device);
+    await pressControl("tab", "Worries");
+    await pressButton("Unsaved changes, For a worry that was deleted");
+    expect(screen.getByLabelText("Notes (optional)")).toHaveDisplayValue("Maths on Monday");
+  });
+
+  it("leaves no text on the device once it is discarded", async () => {
+    const { platform } = await typeNotesAndPullDelete();
+    await pressButton("Back");
+    await pressButton("Back");
+    await pressControl("tab", "Worries");
+    await pressButton(/^Unsaved changes/);
+    await pressButton("Discard draft");
+    await pressButton("Discard");
+    expect([...platform.keyValueStorage.values.values()].join()).not.toMatch(/Maths on Monday|Exam stress/);
   });
 });
 
