@@ -1,7 +1,7 @@
 // Workers inherit this value, so a test sees the same time zone on every machine.
 process.env.TZ = "UTC";
 
-const TIME_ZONES = ["America/Los_Angeles", "Europe/London", "Australia/Lord_Howe", "Pacific/Kiritimati"];
+const TIME_ZONES = ["America/Los_Angeles", "Europe/Berlin", "Australia/Lord_Howe", "Pacific/Kiritimati"];
 const ES_MODULE_PACKAGES = ["uuid", "@noble"];
 const REACT_NATIVE_PACKAGES = [
   "react-native",

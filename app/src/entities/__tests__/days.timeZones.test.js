@@ -43,7 +43,7 @@ test("keeps the week that spans the new year together", () => {
 test("formats a timestamp as local time with its UTC offset", () => {
   const expectedByZone = {
     "America/Los_Angeles": "2027-01-09T16:30:00.250-08:00",
-    "Europe/London": "2027-01-10T00:30:00.250+00:00",
+    "Europe/Berlin": "2027-01-10T01:30:00.250+01:00",
     "Australia/Lord_Howe": "2027-01-10T11:30:00.250+11:00",
     "Pacific/Kiritimati": "2027-01-10T14:30:00.250+14:00",
   };

@@ -19,7 +19,7 @@ it("shows an instant in the device's time zone", () => {
   const service = { opening_intervals: [{ opens_at: "2027-01-20T17:00:00Z", closes_at: "2027-01-20T22:00:00Z" }] };
   const expected = {
     "America/Los_Angeles": "on Wednesday 20 January at 9 am",
-    "Europe/London": "on Wednesday 20 January at 5 pm",
+    "Europe/Berlin": "on Wednesday 20 January at 6 pm",
     "Australia/Lord_Howe": "on Thursday 21 January at 4 am",
     "Pacific/Kiritimati": "on Thursday 21 January at 7 am",
   };
