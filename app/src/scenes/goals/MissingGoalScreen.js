@@ -1,10 +1,10 @@
-import { ErrorState } from "../../components/ui/EmptyState";
+import { DeletedState } from "../../components/ui/DeletedState";
 import { Screen } from "../../components/ui/Screen";
 
 export function MissingGoalScreen() {
   return (
     <Screen title="Goal">
-      <ErrorState title="This goal has been deleted" message="Go back to see the rest of your goals." />
+      <DeletedState title="This goal has been deleted" />
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { GoalCard } from "../../components/plan/GoalCard";
 import { ListRow } from "../../components/ui/ListRow";
 import { Section } from "../../components/ui/Section";
 import { selectGoals } from "../../entities/goals";
+import { useIsAwaitingFirstPull } from "../../hooks/useIsAwaitingFirstPull";
 import { useRows } from "../../hooks/useRows";
 
 const MAX_GOAL_COUNT = 2;
@@ -12,7 +13,9 @@ const MAX_GOAL_COUNT = 2;
 export function GoalsSection() {
   const navigation = useNavigation();
   const goals = selectGoals(useRows("goals"), "active");
+  const isAwaitingFirstPull = useIsAwaitingFirstPull();
 
+  if (goals.length === 0 && isAwaitingFirstPull) return null;
   if (goals.length === 0) {
     return (
       <ListRow

@@ -6,10 +6,12 @@ import { Avatar } from "../../components/avatar/Avatar";
 import { Icon } from "../../components/ui/Icon";
 import { ListRow } from "../../components/ui/ListRow";
 import { Section } from "../../components/ui/Section";
+import { Skeleton } from "../../components/ui/Skeleton";
 import { Text } from "../../components/ui/Text";
 import { Touchable } from "../../components/ui/Touchable";
 import { WorryTile } from "../../components/worries/WorryTile";
 import { selectWorries } from "../../entities/worries";
+import { useIsAwaitingFirstPull } from "../../hooks/useIsAwaitingFirstPull";
 import { useRows } from "../../hooks/useRows";
 
 const TILE_COUNT = 3;
@@ -20,8 +22,16 @@ const AVATAR = { shape: "cloud", colour: "lilac", eyes: "dots", mouth: "open" };
 export function WorriesSection() {
   const navigation = useNavigation();
   const worries = selectWorries(useRows("worries"), "active");
+  const isAwaitingFirstPull = useIsAwaitingFirstPull();
   const openEditor = () => navigation.navigate("WorryEditor");
 
+  if (worries.length === 0 && isAwaitingFirstPull) {
+    return (
+      <Section title="Your worries">
+        <Skeleton heights={[120]} />
+      </Section>
+    );
+  }
   if (worries.length === 0) {
     return (
       <Section title="Your worries">

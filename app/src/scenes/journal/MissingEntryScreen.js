@@ -1,4 +1,4 @@
-import { ErrorState } from "../../components/ui/EmptyState";
+import { DeletedState } from "../../components/ui/DeletedState";
 import { Screen } from "../../components/ui/Screen";
 import { Skeleton } from "../../components/ui/Skeleton";
 import { useAreTablesLoaded } from "../../hooks/useRows";
@@ -8,11 +8,7 @@ export function MissingEntryScreen() {
   const isLoaded = useAreTablesLoaded("journal_entries");
   return (
     <Screen title="Journal">
-      {isLoaded ? (
-        <ErrorState title="This entry has been deleted" message="Go back to see the rest of your journal." />
-      ) : (
-        <Skeleton heights={[84, 260]} />
-      )}
+      {isLoaded ? <DeletedState title="This entry has been deleted" /> : <Skeleton heights={[84, 260]} />}
     </Screen>
   );
 }

@@ -17,7 +17,7 @@ export function FlaggedItemsScreen({ navigation }) {
         />
       ) : (
         <Text tone="muted">
-          Our server couldn’t take these changes. They stay on this phone until you fix or discard them.
+          These changes didn’t reach your account. They’re safe on this phone until you choose what to do.
         </Text>
       )}
       {flaggedItems.map((item) => (

@@ -1,10 +1,10 @@
-import { ErrorState } from "../../components/ui/EmptyState";
+import { DeletedState } from "../../components/ui/DeletedState";
 import { Screen } from "../../components/ui/Screen";
 
 export function MissingWorryScreen() {
   return (
     <Screen title="Worry">
-      <ErrorState title="This worry has been deleted" message="Go back to see the rest of your worries." />
+      <DeletedState title="This worry has been deleted" />
     </Screen>
   );
 }
