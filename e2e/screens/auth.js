@@ -1,4 +1,5 @@
 import { pressButton } from "../support/controls";
+import { enableTwoStep, signInWithCode } from "../support/settings";
 import { createUniqueEmail, expect, setOffline, test } from "../support/test";
 
 test("welcome and help", async ({ fretless, capture }) => {
@@ -37,6 +38,17 @@ test("sign in", async ({ fretless, capture }) => {
   await pressButton(page, "Sign in");
   await expect(page.getByRole("alert")).toBeVisible();
   await capture(page, "sign-in-offline");
+});
+
+test("second step of two-step sign-in", async ({ fretless, capture }) => {
+  const { account, page: firstPage } = await fretless.openMember();
+  await enableTwoStep(firstPage);
+  const page = await signInWithCode(fretless, account.email);
+  await expect(page.getByText("One more step")).toBeVisible();
+  await capture(page, "second-step");
+  await pressButton(page, "Use my recovery code");
+  await pressButton(page, "Sign in");
+  await capture(page, "second-step-recovery-error");
 });
 
 test("onboarding", async ({ fretless, capture }) => {

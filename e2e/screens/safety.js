@@ -100,6 +100,18 @@ test("crash details", async ({ fretless, capture }) => {
   await capture(page, "crash-log");
 });
 
+test("start-up failure", async ({ fretless, capture }) => {
+  const prepare = (context) =>
+    context.addInitScript(() => {
+      Storage.prototype.setItem = () => {
+        throw new DOMException("The storage is full.", "QuotaExceededError");
+      };
+    });
+  const page = await fretless.openDevice(undefined, { prepare });
+  await expect(page.getByText("Fretless couldn’t open")).toBeVisible();
+  await capture(page, "start-up-failure");
+});
+
 test("failure screen", async ({ fretless, capture }) => {
   const { page } = await fretless.openMember();
   await page.evaluate(() => {

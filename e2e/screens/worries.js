@@ -1,4 +1,5 @@
 import { openTab, pressButton, setSlider } from "../support/controls";
+import { typeWorry } from "../support/safety";
 import { expect, setOffline, test } from "../support/test";
 
 const LONGEST_TITLE = "Worrying that everyone in the group chat secretly hates me!!";
@@ -17,6 +18,19 @@ test("first worry", async ({ fretless, capture }) => {
   await pressButton(page, "Save my worry");
   await expect(page.getByRole("heading", { name: "Things to try" })).toBeVisible();
   await capture(page, "saved");
+});
+
+test("unfinished worry", async ({ fretless, capture }) => {
+  const { page } = await fretless.openMember();
+  await typeWorry(page, "Moving house");
+  await pressButton(page, "Back");
+  await pressButton(page, "Make a worry");
+  await expect(page.getByText("Picking up where you left off")).toBeVisible();
+  await capture(page, "editor-restored-draft");
+  await page.getByRole("textbox", { name: "Name your worry" }).clear();
+  await pressButton(page, "Save my worry");
+  await page.getByText("Pick at least one feeling.").scrollIntoViewIfNeeded();
+  await capture(page, "editor-errors");
 });
 
 test("strategy", async ({ fretless, capture }) => {
@@ -64,4 +78,8 @@ test("longest worry, offline", async ({ fretless, capture }) => {
   await capture(page, "detail-longest");
   await pressButton(page, "Mark resolved");
   await capture(page, "detail-resolved");
+  await pressButton(page, "Back");
+  await capture(page, "list-all-resolved");
+  await pressButton(page, /^What works for me/);
+  await capture(page, "helpful-strategies-empty");
 });
