@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { createFakeServer } from "../../../../dev/fakeServer";
 import { createContentItem } from "../../../../dev/testing/contentItems";
-import { pressButton, pressControl } from "../../../../dev/testing/interactions";
+import { pressButton, pressControl, waitForTransition } from "../../../../dev/testing/interactions";
 import { renderApp } from "../../../../dev/testing/renderApp";
 import { createWorryFields, launchDevice, launchSignedInDevice } from "../../../../dev/testing/testDevice";
 import { WelcomeScreen } from "../../scenes/auth/WelcomeScreen";
@@ -60,6 +60,7 @@ async function findProblemsOnEachRoute(firstScreen) {
   for (const name of navigation.getState().routeNames) {
     const params = { ...PARAMETERS, ...(name === "Strategy" && { itemId: STRATEGY.id }) };
     await act(async () => navigation.reset({ routes: [navigation.getState().routes[0], { name, params }] }));
+    await waitForTransition();
     problems.push(...findProblems(screen.toJSON()).map((problem) => `${name}: ${problem}`));
   }
   return problems;
