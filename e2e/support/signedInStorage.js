@@ -18,10 +18,10 @@ function createHeadlessPlatform() {
 }
 
 /**
- * Returns the Playwright `storageState` of a device that has signed in as `account` and finished its first sync.
+ * Returns the `localStorage` entries of a device that has signed in as `account` and finished its first sync.
  * The app's own services produce it, so the tests depend on neither the sign-in screens nor the storage format.
  */
-export async function createSignedInStorage(backend, account) {
+async function createSignedInEntries(backend, account) {
   const platform = createHeadlessPlatform();
   const services = createDataServices({ platform, apiUrl: backend.apiUrl });
   try {
@@ -37,22 +37,19 @@ export async function createSignedInStorage(backend, account) {
     services.stop();
   }
 
-  const localStorage = [
-    ...[...platform.keyValueStorage.values].map(([name, value]) => ({ name, value })),
-    ...[...platform.secureStore.values].map(([name, value]) => ({ name: SECURE_KEY_PREFIX + name, value })),
-  ];
-  return { cookies: [], origins: [{ origin: backend.previewUrl, localStorage }] };
+  const secureEntries = [...platform.secureStore.values].map(([name, value]) => [SECURE_KEY_PREFIX + name, value]);
+  return [...platform.keyValueStorage.values, ...secureEntries];
 }
 
 /**
- * Signs the page of `context` in on its first load. Passed to `browser.newContext`, the state of a long history
- * sometimes gave a signed-out app.
+ * Signs the page of `context` in on its first load. Playwright's `storageState` is unreliable with the
+ * megabytes of a long history, so the page itself writes the entries.
  */
 export async function addSignedInStorage(context, backend, account) {
-  const { origins } = await createSignedInStorage(backend, account);
-  await context.addInitScript(({ origin, localStorage: entries }) => {
-    if (window.location.origin !== new URL(origin).origin || sessionStorage.getItem("isStorageSeeded")) return;
-    for (const { name, value } of entries) localStorage.setItem(name, value);
+  const seed = { origin: new URL(backend.previewUrl).origin, entries: await createSignedInEntries(backend, account) };
+  await context.addInitScript(({ origin, entries }) => {
+    if (window.location.origin !== origin || sessionStorage.getItem("isStorageSeeded")) return;
+    for (const [name, value] of entries) localStorage.setItem(name, value);
     sessionStorage.setItem("isStorageSeeded", "true");
-  }, origins[0]);
+  }, seed);
 }
