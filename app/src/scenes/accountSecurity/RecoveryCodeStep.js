@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import CameraOff from "lucide-react-native/icons/camera-off";
 import MapPin from "lucide-react-native/icons/map-pin";
 import PenLine from "lucide-react-native/icons/pen-line";
-import { useEffect, useState } from "react";
 import { View } from "react-native";
 
 import { Button } from "../../components/ui/Button";
@@ -10,25 +9,13 @@ import { ListGroup, ListRow } from "../../components/ui/ListRow";
 import { Screen } from "../../components/ui/Screen";
 import { ConfirmSheet } from "../../components/ui/Sheet";
 import { Heading, Text } from "../../components/ui/Text";
-
-/** The actions of the header's Back button, Android's Back button and the iOS swipe. Links to help use others. */
-const BACK_ACTION_TYPES = ["GO_BACK", "POP"];
+import { useLeaveGuard } from "../../hooks/useLeaveGuard";
 
 /** Shows `recoveryCode` for the only time. It is held in memory, and never stored or copied to the clipboard. */
 export function RecoveryCodeStep({ recoveryCode }) {
   const navigation = useNavigation();
-  const [isConfirmingLeave, setIsConfirmingLeave] = useState(false);
+  const leaveGuard = useLeaveGuard(true);
   const leaveScreen = () => navigation.popTo("TwoStep");
-
-  useEffect(
-    () =>
-      navigation.addListener("beforeRemove", (event) => {
-        if (!BACK_ACTION_TYPES.includes(event.data.action.type)) return;
-        event.preventDefault();
-        setIsConfirmingLeave(true);
-      }),
-    [navigation],
-  );
 
   return (
     <Screen title="Recovery code" footer={<Button label="I’ve written it down" onPress={leaveScreen} />}>
@@ -73,14 +60,12 @@ export function RecoveryCodeStep({ recoveryCode }) {
         />
       </ListGroup>
       <ConfirmSheet
-        isOpen={isConfirmingLeave}
+        {...leaveGuard}
         title="Have you written it down?"
         message="We can’t show this code again. With your password and inbox, you can get a new one."
         confirmLabel="Leave"
         cancelLabel="Show the code"
         isDestructive
-        onConfirm={leaveScreen}
-        onClose={() => setIsConfirmingLeave(false)}
       />
     </Screen>
   );

@@ -3,6 +3,7 @@ import MessageCircle from "lucide-react-native/icons/message-circle";
 import Sprout from "lucide-react-native/icons/sprout";
 import { View } from "react-native";
 
+import { LogOutRow } from "../../components/account/LogOutRow";
 import { Avatar } from "../../components/avatar/Avatar";
 import { Button } from "../../components/ui/Button";
 import { ListGroup, ListRow } from "../../components/ui/ListRow";
@@ -39,6 +40,9 @@ export function IntroStep({ onNext }) {
           title="Talk to a counsellor"
           subtitle="By chat, when you want to"
         />
+      </ListGroup>
+      <ListGroup>
+        <LogOutRow isMember />
       </ListGroup>
     </Screen>
   );

@@ -7,9 +7,11 @@ import { Field } from "../../components/ui/Field";
 import { IconTile } from "../../components/ui/Icon";
 import { ErrorNotice } from "../../components/ui/Notice";
 import { Screen } from "../../components/ui/Screen";
+import { ConfirmSheet } from "../../components/ui/Sheet";
 import { StepProgress } from "../../components/ui/StepProgress";
 import { Heading, Text } from "../../components/ui/Text";
 import { getStorableContacts, getStorableLines, MAX_ENTRY_COUNT } from "../../entities/safetyPlan";
+import { useLeaveGuard } from "../../hooks/useLeaveGuard";
 import { ContactFields, LineField } from "./EntryFields";
 import { PLAN_SECTIONS } from "./planSections";
 import { usePlanEntries } from "./usePlanEntries";
@@ -29,6 +31,7 @@ function SectionEditor({ sectionIndex, navigation }) {
     field,
     ...kind,
   });
+  const leaveGuard = useLeaveGuard(error !== null);
   const isFull = entries.length >= MAX_ENTRY_COUNT;
   const unusedIdeas = ideas.filter((idea) => !entries.some(({ value }) => value === idea));
 
@@ -96,6 +99,14 @@ function SectionEditor({ sectionIndex, navigation }) {
           </ChipGroup>
         </Field>
       )}
+      <ConfirmSheet
+        {...leaveGuard}
+        title="Leave without saving?"
+        message="Your last change didn’t save, so it will be gone."
+        confirmLabel="Leave"
+        cancelLabel="Stay"
+        isDestructive
+      />
     </Screen>
   );
 }

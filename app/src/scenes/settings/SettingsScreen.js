@@ -1,6 +1,7 @@
 import Bug from "lucide-react-native/icons/bug";
 import Trash from "lucide-react-native/icons/trash";
 
+import { LogOutRow } from "../../components/account/LogOutRow";
 import { NewDeviceNotice } from "../../components/account/NewDeviceNotice";
 import { ReminderSettings } from "../../components/reminders/ReminderSettings";
 import { ListGroup, ListRow } from "../../components/ui/ListRow";
@@ -9,7 +10,6 @@ import { Section } from "../../components/ui/Section";
 import { SegmentedControl } from "../../components/ui/SegmentedControl";
 import { usePreference } from "../../hooks/usePreference";
 import { useProfile } from "../../hooks/useRows";
-import { LogOutRow } from "./LogOutRow";
 import { DataSection, HelpSection } from "./MemberSections";
 import { ProfileCard } from "./ProfileCard";
 import { SecuritySection } from "./SecuritySection";

@@ -6,6 +6,7 @@ import { Badge } from "../../components/ui/Notice";
 import { Screen } from "../../components/ui/Screen";
 import { Heading, Text } from "../../components/ui/Text";
 import { WorryAvatar } from "../../components/worries/WorryAvatar";
+import { useHasLargeText } from "../../hooks/useHasLargeText";
 import { useRow } from "../../hooks/useRows";
 import { getTint } from "../../styles/tokens";
 import { MatchedStrategies } from "./MatchedStrategies";
@@ -13,6 +14,7 @@ import { MissingWorryScreen } from "./MissingWorryScreen";
 
 export function WorrySavedScreen({ navigation, route }) {
   const worry = useRow("worries", route.params.worryId);
+  const hasLargeText = useHasLargeText();
   if (!worry) return <MissingWorryScreen />;
   return (
     <Screen title="Your worry" footer={<Button label="Done" onPress={() => navigation.goBack()} />}>
@@ -20,7 +22,7 @@ export function WorrySavedScreen({ navigation, route }) {
         className="items-center gap-1 rounded-card p-5 pt-3"
         style={{ backgroundColor: getTint(worry.avatar.colour) }}
       >
-        <View className="absolute left-3 top-3">
+        <View className={hasLargeText ? "self-start" : "absolute left-3 top-3"}>
           <Badge kind="plain" icon={Check} label="Saved" />
         </View>
         <WorryAvatar worry={worry} size={156} isAnimated />

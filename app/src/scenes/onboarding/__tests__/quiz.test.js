@@ -25,3 +25,11 @@ it("resumes at the same question after the app is killed", async () => {
   await relaunchApp(device);
   expect(screen.getByText("Question 3 of 5")).toBeOnTheScreen();
 });
+
+it("can be left by logging out", async () => {
+  await answerQuestions([]);
+  await pressButton("Back");
+  await pressButton("Log out");
+  await pressButton("Log out");
+  expect(await screen.findByRole("button", { name: "Create account" })).toBeOnTheScreen();
+});

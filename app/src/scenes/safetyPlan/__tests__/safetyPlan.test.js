@@ -69,6 +69,28 @@ test("shows a failed save, keeps the text and saves it on a retry", async () => 
   expect(getPlan(device).warning_signs).toEqual(["I go quiet"]);
 });
 
+describe("going back after a failed save", () => {
+  async function goBackAfterFailedSave() {
+    const device = await renderPlan();
+    await pressButton("Start my plan");
+    device.platform.keyValueStorage.failWrites();
+    await typeInto("My warning signs 1", "I go quiet");
+    await pressButton("Back");
+  }
+
+  test("keeps the text when the member stays", async () => {
+    await goBackAfterFailedSave();
+    await pressButton("Stay");
+    expect(screen.getByLabelText("My warning signs 1")).toHaveDisplayValue("I go quiet");
+  });
+
+  test("closes the editor when the member confirms", async () => {
+    await goBackAfterFailedSave();
+    await pressButton("Leave");
+    expect(await screen.findByRole("button", { name: "Start my plan" })).toBeOnTheScreen();
+  });
+});
+
 test("calls and texts a contact that was just added", async () => {
   const { platform } = await renderPlan();
   await pressButton("Add to Who I can call");

@@ -1,10 +1,10 @@
 import LogOut from "lucide-react-native/icons/log-out";
 import { useState } from "react";
 
-import { ListRow } from "../../components/ui/ListRow";
-import { Notice } from "../../components/ui/Notice";
-import { ConfirmSheet } from "../../components/ui/Sheet";
-import { showErrorToast } from "../../components/ui/Toast";
+import { ListRow } from "../ui/ListRow";
+import { Notice } from "../ui/Notice";
+import { ConfirmSheet } from "../ui/Sheet";
+import { showErrorToast } from "../ui/Toast";
 import { useServices } from "../../context/ServicesContext";
 import { hasUnsavedText } from "../../entities/drafts";
 import { formatCount } from "../../entities/formatting";
