@@ -2,7 +2,6 @@ package chat
 
 import (
 	"context"
-	"encoding/json"
 	"errors"
 	"fmt"
 	"runtime/debug"
@@ -86,13 +85,14 @@ func (c *connection) readEvents() {
 	limiter := rate.NewLimiter(maxFramesPerSecond, frameBurst)
 	var renewedAt time.Time
 	for {
-		frameType, frame, err := c.socket.Read(context.Background())
+		frameType, frame, err := c.readFrame()
 		if err != nil {
 			return
 		}
 		now := c.service.clock.Now()
 		c.lastFrameAt.Store(now.UnixMilli())
-		c.runExclusively(func() error { return c.handleFrame(frameType, frame) })
+		c.runExclusively(func() error { return c.handleFrame(frameType, frame.Bytes()) })
+		releaseFrameBuffer(frame)
 		// Any event shows presence, but a busy socket needs no more renewals than an idle one.
 		if c.hasNewHeartbeat.Load() || now.Sub(renewedAt) >= heartbeatInterval {
 			renewedAt = now
@@ -153,19 +153,4 @@ func (c *connection) close(status websocket.StatusCode) {
 	if c.isClosed.CompareAndSwap(false, true) {
 		go c.socket.Close(status, "")
 	}
-}
-
-func (c *connection) send(event any) error {
-	frame, err := json.Marshal(event)
-	if err != nil {
-		return err
-	}
-	return c.sendFrame(frame)
-}
-
-func (c *connection) sendFrame(frame []byte) error {
-	if err := c.socket.Write(context.Background(), websocket.MessageText, frame); err != nil {
-		return errSocketClosed
-	}
-	return nil
 }

@@ -1,10 +1,11 @@
 package chat
 
 import (
-	"encoding/json"
 	"errors"
 	"strings"
 
+	// This package behaves like encoding/json, and decodes a frame in less than half the time.
+	json "github.com/go-json-experiment/json/v1"
 	"github.com/google/uuid"
 
 	"fretless/internal/api"

@@ -59,10 +59,10 @@ func (c *connection) handleMessage(event clientEvent) error {
 	current := c.streams[event.sessionID]
 	switch {
 	case current == nil || current.isPaused || message.Sequence <= current.sentSequence:
-		return c.send(message)
+		return c.sendMessage(message)
 	case message.Sequence == current.sentSequence+1:
 		current.sentSequence++
-		return c.send(message)
+		return c.sendMessage(message)
 	default:
 		// The other side's messages come first, and this one follows them from the database.
 		return c.deliverMessages(event.sessionID, message.Sequence)

@@ -1,6 +1,7 @@
 package chat
 
 import (
+	"cmp"
 	"context"
 	"errors"
 	"fmt"
@@ -11,6 +12,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
+	"github.com/jackc/pgx/v5/pgconn/ctxwatch"
 
 	"fretless/internal/postgres/queries"
 )
@@ -63,10 +65,14 @@ func (s *Service) connectListener(ctx context.Context) (*pgx.Conn, error) {
 func (s *Service) dispatchNotifications(ctx context.Context, listener *pgx.Conn) error {
 	ctx, cancel := context.WithTimeout(ctx, listenPingInterval)
 	defer cancel()
+	// Given ctx, pgx would register and remove a cancellation callback for every notification. This one serves them all.
+	watcher := ctxwatch.NewContextWatcher(&pgconn.DeadlineContextWatcherHandler{Conn: listener.PgConn().Conn()})
+	watcher.Watch(ctx)
+	defer watcher.Unwatch()
 	for {
-		notification, err := listener.WaitForNotification(ctx)
+		notification, err := listener.WaitForNotification(context.Background())
 		if err != nil {
-			return err
+			return cmp.Or(ctx.Err(), err)
 		}
 		next, userIDs, err := parseNotification(notification)
 		if err != nil {

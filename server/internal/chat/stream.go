@@ -138,7 +138,7 @@ func (c *connection) sendMessages(current *stream, lastSequence int32) (isReadab
 			return false, err
 		}
 		for _, message := range messages {
-			if err := c.send(message); err != nil {
+			if err := c.sendMessage(message); err != nil {
 				return false, err
 			}
 			current.sentSequence = message.Sequence

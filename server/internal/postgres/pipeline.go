@@ -40,7 +40,7 @@ type Pipeline struct {
 	nextBatchAt time.Time
 
 	mutex      sync.Mutex
-	pending    []pendingStatement
+	pending    []*pendingStatement
 	isDraining bool
 }
 
@@ -58,7 +58,7 @@ func NewPipeline(db *DB, minBatchInterval time.Duration) *Pipeline {
 // Run executes statement and returns after the commit. The statement must be idempotent: if its batch fails, it runs
 // again alone, so that one user's failure is not another's.
 func (p *Pipeline) Run(statement Statement) error {
-	pending := pendingStatement{Statement: statement, result: make(chan error, 1)}
+	pending := &pendingStatement{Statement: statement, result: make(chan error, 1)}
 	p.mutex.Lock()
 	p.pending = append(p.pending, pending)
 	isLeader := !p.isDraining
@@ -72,7 +72,7 @@ func (p *Pipeline) Run(statement Statement) error {
 	if err := <-pending.result; err == nil {
 		return nil
 	}
-	return p.send([]pendingStatement{pending}, "0")
+	return p.send([]*pendingStatement{pending}, "0")
 }
 
 func (p *Pipeline) drain() {
@@ -93,7 +93,7 @@ func (p *Pipeline) sendNextBatch() bool {
 	if size < maxPipelineBatchSize {
 		p.nextBatchAt = time.Now().Add(p.minBatchInterval)
 	}
-	slices.SortFunc(batch, func(a, b pendingStatement) int { return bytes.Compare(a.LockKey[:], b.LockKey[:]) })
+	slices.SortFunc(batch, func(a, b *pendingStatement) int { return bytes.Compare(a.LockKey[:], b.LockKey[:]) })
 	err := p.send(batch, batchLockTimeout)
 	for _, pending := range batch {
 		pending.result <- err
@@ -106,8 +106,8 @@ func (p *Pipeline) sendNextBatch() bool {
 }
 
 // send relies on a pgx batch being one implicit transaction, at whose end the local settings revert.
-func (p *Pipeline) send(statements []pendingStatement, lockTimeout string) error {
-	batch := &pgx.Batch{}
+func (p *Pipeline) send(statements []*pendingStatement, lockTimeout string) error {
+	batch := &pgx.Batch{QueuedQueries: make([]*pgx.QueuedQuery, 0, 1+2*len(statements))}
 	batch.Queue("SELECT set_config('role', 'fretless_user', true), set_config('lock_timeout', $1, true)", lockTimeout)
 	for _, statement := range statements {
 		batch.Queue("SELECT set_config('fretless.user_id', $1, true)", statement.UserID.String())
