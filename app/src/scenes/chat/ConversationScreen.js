@@ -58,7 +58,7 @@ function TranscriptFooter({ session }) {
     return (
       <PhoneLineNotice
         title={OFFLINE_TEXTS.title}
-        message="Or hang on here. What you write will send when you’re back online."
+        message="Or wait here. What you write will send when you’re back online."
       />
     );
   }
