@@ -25,6 +25,9 @@ function getSeededFraction(userId, day, templateId) {
  */
 export function generateQuests({ profile, day, templates, goals, quests }) {
   const existingQuests = selectQuests(quests, day);
+  const emptySlotIndexes = SLOT_INDEXES.filter((index) => !existingQuests.some((quest) => quest.slot_index === index));
+  if (emptySlotIndexes.length === 0) return [];
+
   const usedIds = new Set(existingQuests.map((quest) => quest.template_id));
   const previousIds = new Set(selectQuests(quests, addDays(day, -1)).map((quest) => quest.template_id));
   const goalAreas = new Set(goals.filter(({ status }) => status === "active").map(({ area }) => area));
@@ -35,7 +38,6 @@ export function generateQuests({ profile, day, templates, goals, quests }) {
     return getSeededFraction(profile.id, day, id) ** (1 / weight) - (previousIds.has(id) ? 1 : 0);
   }
 
-  const emptySlotIndexes = SLOT_INDEXES.filter((index) => !existingQuests.some((quest) => quest.slot_index === index));
   return templates
     .filter(({ id, stage }) => stage === profile.stage && !usedIds.has(id))
     .map((template) => ({ template, sortKey: getSortKey(template) }))

@@ -4,16 +4,14 @@ import { NewDeviceNotice } from "../../components/account/NewDeviceNotice";
 import { TwoStepOffer } from "../../components/account/TwoStepOffer";
 import { MoodTrendNotice } from "../../components/mood/MoodTrendNotice";
 import { LevelBar } from "../../components/plan/LevelBar";
-import { QuestList } from "../../components/plan/QuestList";
 import { SyncStatus } from "../../components/sync/SyncStatus";
 import { ListRow } from "../../components/ui/ListRow";
-import { Section } from "../../components/ui/Section";
 import { TabScreen } from "../../components/ui/TabScreen";
 import { isReassessmentDue } from "../../entities/reassessment";
-import { useDailyQuests } from "../../hooks/useDailyQuests";
 import { useProfile } from "../../hooks/useRows";
 import { useToday } from "../../hooks/useToday";
 import { GoalsSection } from "./GoalsSection";
+import { QuestsSection } from "./QuestsSection";
 import { StageLink } from "./StageLink";
 import { TodayMoodCard } from "./TodayMoodCard";
 import { useGreeting } from "./useGreeting";
@@ -24,7 +22,6 @@ export function HomeScreen({ navigation }) {
   const profile = useProfile();
   const today = useToday();
   const greeting = useGreeting();
-  const dailyQuests = useDailyQuests();
   useReminderTaps();
 
   const headerContent = (
@@ -51,9 +48,7 @@ export function HomeScreen({ navigation }) {
       )}
       <WorriesSection />
       <TwoStepOffer />
-      <Section title="Today’s quests" actionLabel="Goals" onAction={() => navigation.navigate("Goals")}>
-        <QuestList {...dailyQuests} />
-      </Section>
+      <QuestsSection />
       <GoalsSection />
     </TabScreen>
   );
