@@ -1,11 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
-import { View } from "react-native";
 
 import { AREA_LABELS, formatWeekCount, getCheckedDays, getWeekProgress, hasGoalEnded } from "../../entities/goals";
 import { useRows } from "../../hooks/useRows";
 import { useToday } from "../../hooks/useToday";
-import { CARD_CLASS_NAME } from "../ui/Card";
 import { ListRow } from "../ui/ListRow";
+import { WeekCard } from "../ui/WeekCard";
 import { GoalWeek } from "./GoalWeek";
 import { ProgressRing } from "./ProgressRing";
 
@@ -17,7 +16,7 @@ export function GoalCard({ goal }) {
   const { days, checkedCount, percent } = getWeekProgress(goal, checkedDays, today);
   const status = hasGoalEnded(goal, today) ? "Reached its end date" : formatWeekCount(goal, checkedCount);
   return (
-    <View className={CARD_CLASS_NAME}>
+    <WeekCard>
       <ListRow
         leading={<ProgressRing label={`${goal.title}, this week’s progress`} percent={percent} />}
         title={goal.title}
@@ -25,6 +24,6 @@ export function GoalCard({ goal }) {
         onPress={() => navigation.navigate("GoalDetail", { goalId: goal.id })}
       />
       <GoalWeek goal={goal} days={days} checkedDays={checkedDays} today={today} />
-    </View>
+    </WeekCard>
   );
 }

@@ -7,9 +7,9 @@ import { getCheckError } from "../../entities/goals";
 import { getNaturalKeyId } from "../../entities/rows";
 import { XP_PER_GOAL_CHECK } from "../../entities/xp";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
-import { DayCell } from "../ui/DayCell";
 import { Text } from "../ui/Text";
 import { showErrorToast } from "../ui/Toast";
+import { DayCell } from "../ui/WeekCard";
 import { useCelebration } from "./CelebrationHost";
 import { Confetti } from "./Confetti";
 

@@ -3,9 +3,9 @@ import { View } from "react-native";
 import { AREA_TILES } from "../../components/plan/areaTiles";
 import { GoalWeek } from "../../components/plan/GoalWeek";
 import { ProgressRing } from "../../components/plan/ProgressRing";
-import { CARD_CLASS_NAME } from "../../components/ui/Card";
 import { Badge } from "../../components/ui/Notice";
 import { Heading, Text } from "../../components/ui/Text";
+import { WeekCard } from "../../components/ui/WeekCard";
 import { formatFullDay } from "../../entities/days";
 import { formatCount } from "../../entities/formatting";
 import {
@@ -44,7 +44,7 @@ export function GoalSummary({ goal, checkedDays }) {
 export function CurrentWeekCard({ goal, checkedDays, today }) {
   const { days, checkedCount, percent } = getWeekProgress(goal, checkedDays, today);
   return (
-    <View className={CARD_CLASS_NAME}>
+    <WeekCard>
       <View className="flex-row items-center gap-4 p-4">
         <ProgressRing label="This week’s progress" percent={percent} size={104} />
         <View className="flex-1">
@@ -56,6 +56,6 @@ export function CurrentWeekCard({ goal, checkedDays, today }) {
         </View>
       </View>
       <GoalWeek goal={goal} days={days} checkedDays={checkedDays} today={today} />
-    </View>
+    </WeekCard>
   );
 }

@@ -3,12 +3,11 @@ import { useState } from "react";
 import { View } from "react-native";
 
 import { MoodFace } from "../../components/mood/MoodFace";
-import { CARD_CLASS_NAME } from "../../components/ui/Card";
-import { DayCell } from "../../components/ui/DayCell";
 import { Section } from "../../components/ui/Section";
 import { Stepper } from "../../components/ui/Stepper";
 import { Text } from "../../components/ui/Text";
 import { showErrorToast } from "../../components/ui/Toast";
+import { DayCell, WeekCard } from "../../components/ui/WeekCard";
 import { addDays, formatDay, listIsoWeekDays } from "../../entities/days";
 import { addMonths, getMonth, listMonthWeeks } from "../../entities/months";
 import { MOOD_LABELS } from "../../entities/moods";
@@ -76,7 +75,7 @@ export function MoodCalendar({ entries, today }) {
 
   return (
     <Section title="Day by day">
-      <View className={`${CARD_CLASS_NAME} p-1.5`}>
+      <WeekCard className="p-1.5">
         <Stepper
           valueText={formatDay(`${month}-01`, "MMMM YYYY")}
           previous={{
@@ -104,7 +103,7 @@ export function MoodCalendar({ entries, today }) {
             )}
           </View>
         ))}
-      </View>
+      </WeekCard>
       {openedEntry && (
         <EntrySheet
           entry={openedEntry}
