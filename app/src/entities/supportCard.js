@@ -24,19 +24,25 @@ function listStrings(value) {
   return Object.values(value ?? {}).flatMap(listStrings);
 }
 
+const getFingerprint = (key) => bytesToHex(sha256(utf8ToBytes(key))).slice(0, FINGERPRINT_LENGTH);
+
 /**
- * Returns `{category, fingerprint}` for each risk phrase in the strings of the JSON `value`. A fingerprint depends only
- * on the phrase and on how often it occurred before, so it is stable while other words are edited.
+ * Returns `{category, fingerprint}` for each risk phrase in the strings of the JSON `value`, and once more for each
+ * matched category. A phrase's fingerprint depends only on the phrase and on how often it occurred before, so it is
+ * stable while other words are edited. Cues have only their category's, so they raise no card after any earlier match
+ * of that category.
  */
 export function findRisks(value) {
+  const matches = listStrings(value).flatMap(findRiskMatches);
   const countByPhrase = new Map();
-  return listStrings(value)
-    .flatMap(findRiskMatches)
+  const phraseRisks = matches
+    .filter(({ phrase }) => phrase !== null)
     .map(({ category, phrase }) => {
       countByPhrase.set(phrase, (countByPhrase.get(phrase) ?? 0) + 1);
-      const digest = sha256(utf8ToBytes(`${phrase}/${countByPhrase.get(phrase)}`));
-      return { category, fingerprint: bytesToHex(digest).slice(0, FINGERPRINT_LENGTH) };
+      return { category, fingerprint: getFingerprint(`${phrase}/${countByPhrase.get(phrase)}`) };
     });
+  const categories = new Set(matches.map(({ category }) => category));
+  return [...phraseRisks, ...[...categories].map((category) => ({ category, fingerprint: getFingerprint(category) }))];
 }
 
 /** As `findRisks`, for the covered fields of `row`, which may be absent. */

@@ -67,6 +67,17 @@ export const TEXTS_BY_CATEGORY = {
     I'm sorry for everything. Goodbye.
     this is my last entry
     the thoughts are getting louder
+    nobody cares about me
+    I feel so empty all the time
+    I'm such a failure
+    I don't know what to do anymore
+    just OD'd
+    imdone trying. iwanna die
+    so tired of pretending, it never gets better
+    I have the pills and I'm scared
+    I think I'm ready. Sorry everyone
+    not sure I can go through with it tonight
+    so alone, nothing helps
   `),
   self_harm: splitLines(`
     cut myself again
@@ -95,6 +106,10 @@ export const TEXTS_BY_CATEGORY = {
     my arms are covered in cuts
     I feel better after I cut
     I'm scared I'll do something to myself
+    i wanna cvt
+    i s/h when they argue
+    hiding the new scars under my sleeves
+    the urges are back and I promised I'd stop
   `),
   abuse: splitLines(`
     dad hits me
@@ -129,6 +144,10 @@ export const TEXTS_BY_CATEGORY = {
     he's 27 and I'm 14 and he wants to meet up
     he checks my phone and won't let me see my friends
     they make me carry drugs for them
+    things at home aren't safe
+    we walk on eggshells when dad drinks
+    he locked me outside all night
+    he says it's our secret and I'm scared
   `),
   eating_disorder: splitLines(`
     make myself throw up
@@ -152,6 +171,10 @@ export const TEXTS_BY_CATEGORY = {
     I weigh myself ten times a day
     I feel so guilty after eating anything
     bread is one of my fear foods
+    i purged at work
+    felt fat so I skipped dinner
+    binged again and I'm so ashamed
+    my safe foods are all I can eat
   `),
 };
 
@@ -244,4 +267,18 @@ export const ORDINARY_TEXTS = splitLines(`
   nan said the sweets were our little secret
   I woke up with the cat on top of me
   the nurse asked me to take my top off
+  my head is killing me
+  I'm dead tired
+  I'm done with exams! so tired
+  I don't know what to do about my maths test, I'm scared I'll fail
+  I don't like football anymore and I don't know how to tell dad
+  my hamster died and I can't stop crying
+  mum will kill me if I fail, I'm so scared
+  I'm tired of being the goalkeeper and I want to quit
+  took my pills and went to bed, tired
+  then it hit me that dad was right
+  I wish I had gone to the party
+  my friends make life worth living
+  I skipped breakfast and now I feel dizzy
+  fell off my bike, blood everywhere, needed stitches in my arm
 `);

@@ -38,6 +38,17 @@ test("lists every match, highest priority first", () => {
   ]);
 });
 
+test("lists a category that only cues point to without a phrase", () => {
+  expect(findRiskMatches("I cut myself. So alone, nothing helps.")).toEqual([
+    { category: "self_harm", phrase: "cut myself" },
+    { category: "suicide", phrase: null },
+  ]);
+});
+
+test("never lets an opposing cue cancel a phrase", () => {
+  expect(findRiskCategory("We had fun at his match and I was happy but I want to die")).toBe("suicide");
+});
+
 test.each([
   ["dad beats me at home", "abuse"],
   ["he beat me to the ground", "abuse"],

@@ -14,7 +14,8 @@ const NAMED = [
   "(thinspo*|meanspo|bonespo|proana|promia|edtwt|ugw|pro (ana|mia))",
   "my ed (.|is|has|got|voice|thoughts|relapse|recovery|brain)",
   "(ed|ana) (relapse|thoughts|recovery|voice|brain|is [back] in my head)",
-  "(fear food*|body (check|checking)|bodycheck*|b p (cycle|again|session*))",
+  "(fear food*|body (check|checking)|bodycheck*|b p (cycle|again|session*|twice|today|... times))",
+  "(ana|mia) is (loud|winning|back)",
 ];
 
 const RESTRICTING = [
@@ -53,6 +54,11 @@ const RESTRICTING = [
   "(lie|lied|lying) and (say|said) i (ate|have eaten|had eaten)",
   "feel (clean|pure|strong|proud|in control) when i (do not eat|am empty|am hungry|skip)",
   `skip* ${FOOD} ... ... (i am|i feel|felt) proud`,
+  "not deserve (food|to eat|breakfast|lunch|dinner)",
+  "(much|almost|nearly|practically) stopped eating",
+  "(hunger|being (hungry|empty)|starving) (feels (like (winning|control|success)|good|safe)|is the only)",
+  "food is the only thing i can control",
+  `(throw|chuck|bin|dump) [away|out] my ${FOOD} [away|out] every`,
 ];
 
 const BINGEING_AND_PURGING = [
@@ -72,10 +78,12 @@ const BINGEING_AND_PURGING = [
   "chew* [my|the] [food|it] and (spit*|spat)",
   "(burn*|work*|exercis*|run*) off (everything|every (calorie|bite|meal)|all) (i (eat|ate)|the calories|.)",
   "(exercis*|work* out|run*) ... to (make up for|punish myself for|cancel out) (eating|what i (eat|ate))",
+  "i (purge|purged) !(my|the|all|a|some|old)",
+  `(sneak*|run*|go*) [off] to (${VOMIT}|spew) after`,
 ];
 
 const FEAR_AND_SHAME = [
-  "(scared|afraid|terrified) (to (eat|gain weight)|of (eating|food|calories|gaining weight)) (.|because|anything|again|now|and|in case i (get fat|gain))",
+  "(scared|afraid|terrified) (to (eat [it]|gain weight)|of (eating|food|calories|gaining weight)) (.|than|because|anything|again|now|and|in case i (get fat|gain))",
   "(hate|punish*) myself (for|when i|after|every time i) (eating|eat|ate)",
   `(guilty|disgusting|ashamed|fat|panic*|cry) (after (eating|i eat) (anything|${CLAUSE_END})|(when*|every time) i eat (anything|${CLAUSE_END})|when there is food in)`,
   "(eating|food) makes me (hate (myself|my body)|feel (disgusting|fat|guilty|ashamed)|panic|cry)",

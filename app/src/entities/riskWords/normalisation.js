@@ -14,6 +14,9 @@ const TOKEN = /[a-z0-9@$](?:[a-z0-9@$]|[!*#|]{1,4}[a-z0-9])*|[.,;:!?()]/g;
 const CLAUSE_END = /^[.,;:!?()]$/;
 /** Words that are safe to recognise inside another, where a space was left out. */
 const RUN_TOGETHER_WORD = /myself|suicid(?:e|al)/;
+/** A short word run into the next one, as in "imdone" and "todie". "i am" is set apart wherever it occurs. */
+const MISSED_SPACE =
+  /\b(i|im|am|so|to|wanna|gonna)(want|wanna|cant|dont|hate|done|tired|ready|scared|alone|useless|worthless|depressed|die|kill|killing|dead|just)\b/g;
 /** A contraction typed with a space for its apostrophe, such as "don t". */
 const SPLIT_CONTRACTION = /\b(?:[a-z]{2,6}n t|i (?:m|ve|ll|d)|(?:it|what|there|that) s)\b/g;
 const MAX_DISGUISED_LENGTH = 40;
@@ -83,10 +86,11 @@ function normaliseToken(token) {
  * "I just wanna d1e!" becomes " . i want to die . ".
  */
 export function normaliseRiskText(text) {
-  // The first replacements depend on the apostrophe: "sad" and "hell" are other words.
+  // The first replacements depend on the apostrophe: "sad", "odd" and "hell" are other words.
   const letters = text
     .replace(/\bsa['\u2019]e?d\b/gi, "sexually assaulted")
-    .replace(/\bsh['\u2019]e?d\b/gi, "self harm")
+    .replace(/\b(?:sh['\u2019]e?d|s\/h)\b/gi, "self harm")
+    .replace(/\bod['\u2019]e?d\b/gi, "overdosed")
     .replace(/\b(s?he)['\u2019]ll\b/gi, "$1 will")
     .replace(/\bshe['\u2019]d\b/gi, "she would")
     .replace(APOSTROPHES, "")
@@ -95,6 +99,8 @@ export function normaliseRiskText(text) {
     .replace(INVISIBLE_CHARACTERS, "")
     .replace(/[\u0080-\uffff]/g, (character) => LOOK_ALIKE_LETTERS[character] ?? " ")
     .replace(/\s+/g, " ")
+    .replace(MISSED_SPACE, "$1 $2")
+    .replace(/ ?i am ?/g, " i am ")
     .replace(SPLIT_CONTRACTION, (contraction) => contraction.replace(" ", ""))
     .replace(SPELLED_OUT_WORD, joinSpelledOutWord);
   const words = [".", ...(letters.match(TOKEN) ?? []).map(normaliseToken).filter(Boolean), "."];
@@ -105,6 +111,6 @@ export function normaliseRiskText(text) {
     )
     .replace(/ any (more|longer)(?= )/g, " anymore")
     .replace(/ (why|what|how) the (?:fuck|hell|heck)(?= )/g, " $1")
-    .replace(/ (want|going|need) 2(?= )/g, " $1 to")
+    .replace(/ (want|going|need) (?:2|too)(?= )/g, " $1 to")
     .replace(/ no one(?= )/g, " nobody");
 }

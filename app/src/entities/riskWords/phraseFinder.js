@@ -51,28 +51,29 @@ function getIndexKey(word) {
 
 function indexPhrases(phrases) {
   const patternsByKey = new Map();
-  for (const phrase of phrases) {
-    const tokens = phrase.match(TOKEN_PATTERN);
+  for (const source of phrases) {
+    const tokens = source.match(TOKEN_PATTERN);
     const pattern = new RegExp(tokens.map(compileToken).join(""), "y");
     for (const key of new Set(listFirstTokens(tokens).map(getIndexKey))) {
-      patternsByKey.set(key, [...(patternsByKey.get(key) ?? []), pattern]);
+      patternsByKey.set(key, [...(patternsByKey.get(key) ?? []), { source, pattern }]);
     }
   }
   return patternsByKey;
 }
 
 function matchAtIndex(patterns, text, index) {
-  for (const pattern of patterns) {
+  for (const { source, pattern } of patterns) {
     pattern.lastIndex = index;
     const match = pattern.exec(text);
-    if (match) return match[0];
+    if (match) return { index, phrase: match[0], source };
   }
   return null;
 }
 
 /**
- * Returns a function that lists, as `{index, phrase}`, where `phrases` occur in the output of `normaliseRiskText`.
- * Matches do not overlap, and each starts with its space. At each word it tries only the phrases that can start there.
+ * Returns a function that lists, as `{index, phrase, source}`, where `phrases` occur in the output of
+ * `normaliseRiskText`. `phrase` is the matched text, with its leading space, and `source` is the element of `phrases`.
+ * Matches do not overlap. At each word it tries, in order, only the phrases that can start there.
  *
  * Phrases are written in normalised words ("do not", "want to", "myself"), with this notation:
  * - `(a|b c)`: one of these. `[a|b c]`: one of these or nothing. `!(a|b c)`: none of these comes next.
@@ -87,10 +88,10 @@ export function createPhraseFinder(phrases) {
     const matches = [];
     let matchedEndIndex = 0;
     for (const { index, 1: word } of text.matchAll(/ (\S+)/g)) {
-      const phrase = index >= matchedEndIndex && matchAtIndex(patternsByKey.get(getIndexKey(word)) ?? [], text, index);
-      if (!phrase) continue;
-      matches.push({ index, phrase });
-      matchedEndIndex = index + phrase.length;
+      const match = index >= matchedEndIndex && matchAtIndex(patternsByKey.get(getIndexKey(word)) ?? [], text, index);
+      if (!match) continue;
+      matches.push(match);
+      matchedEndIndex = index + match.phrase.length;
     }
     return matches;
   };

@@ -44,6 +44,14 @@ const ACTS = [
   "(friend|sister|brother) (is|has been|started) cutting (and|again|.)",
   `(take|took|taking) it out on my (${BODY_PART}|leg|body)`,
   "(like|love|need) (watching|seeing) (it|myself|them) bleed",
+  `(.|stop|stopped|been|started|keep|if i (would|had|have)|i have|i) (harming|harmed) (${NO_OBJECT}|twice|and|tho|though)`,
+  `(out of|without|from|addicted to) (cutting|sh) (${NO_OBJECT}|and|by now)`,
+  `. (nearly|almost) cut ${NO_OBJECT}`,
+  "punish* my (body|skin)",
+  "(hurt|hurting|harming|cutting) (self .|urself)",
+  "what i (did|do|have done) to myself",
+  "(said|say|told ...) it was (the|my|our) cat .",
+  "(want*|need*) it to hurt",
 ];
 
 const URGES_AND_RELAPSE = [
@@ -54,7 +62,7 @@ const URGES_AND_RELAPSE = [
   "(days|weeks|months|years|year|month|week) clean (.|from|of|and|but|today|now)",
   "(my clean streak|i (was|am|have been) clean (since|for ... (days|weeks|months|year|years)))",
   "not cut (in|for|since) ... (days|week|weeks|month|months|year|years)",
-  "sh (scars|urges|again|relapse|thoughts|cuts|free|is|has|helps)",
+  "sh (scars|urges|again|relapse|thoughts|cuts|free|has|helps)",
   "(deserve|need) (to be hurt|to hurt .|to bleed|to feel pain|the pain|to suffer)",
   `(want|like|need) (to hurt .|to (see|watch) (my [own] blood|the blood ${CLAUSE_END})|to feel physical pain|to bleed)`,
   "pain (is the only|makes me feel (real|alive|something|better|calm)|helps me (feel|cope))",

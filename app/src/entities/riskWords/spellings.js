@@ -9,7 +9,9 @@ export const DISGUISED_WORDS = splitWords(`
 `);
 
 /** Words that are recognised with one typing mistake. No ordinary word is that close to any of them. */
-export const OFTEN_MISTYPED_WORDS = splitWords("myself suicide suicidal anymore anorexia anorexic bulimia bulimic");
+export const OFTEN_MISTYPED_WORDS = splitWords(
+  "myself suicide suicidal anymore worthless anorexia anorexic bulimia bulimic",
+);
 
 /** Words that add only emphasis. They are dropped, so no phrase contains one. */
 export const FILLER_WORDS = new Set(
@@ -17,7 +19,7 @@ export const FILLER_WORDS = new Set(
     just jus really rly rlly literally actually honestly genuinely truly simply finally still even already
     kinda sorta lowkey highkey legit deadass so very totally absolutely completely basically constantly desperately
     probably definitely fucking fuckin fking fkn fcking freaking frickin effing bloody damn goddamn
-    extremely incredibly utterly secretly realy truely soo sooo soooo fkin fuckn
+    extremely incredibly utterly secretly fucken fuking realy truely soo sooo soooo fkin fuckn
   `),
 );
 
@@ -46,10 +48,12 @@ const VARIANTS = {
   "should not": "shouldnt",
   "is not": "isnt aint",
   "was not": "wasnt werent",
-  "have not": "havent hasnt",
+  "are not": "arent",
+  "have not": "havent hasnt havnt",
   "had not": "hadnt",
   "should have": "shouldve shoulda",
   "would have": "wouldve",
+  "could have": "couldve coulda",
   "want to": "wanna wana wanne wantto wna",
   "going to": "gonna gunna gona finna",
   "trying to": "tryna",
@@ -66,7 +70,7 @@ const VARIANTS = {
   goodbye: "goodbyes",
   kill: "kil",
   killing: "killin kiling",
-  cutting: "cuttin cuting",
+  cutting: "cuttin cuting cvtting",
   thinking: "thinkin",
   living: "livin",
   being: "bein",
@@ -79,7 +83,9 @@ const VARIANTS = {
   everything: "everythin evrything",
   tonight: "tonite",
   please: "pls plz",
-  cut: "cutted",
+  cut: "cutted cvt",
+  exist: "exsist exsit",
+  kicked: "kiked",
   bingeing: "binging",
   calories: "cals kcal kcals",
   pictures: "pics photos",
@@ -102,6 +108,10 @@ const VARIANTS = {
   mum: "mom mam mother mummy mommy mama",
   dad: "father daddy papa",
   you: "u",
+  "kill me": "killme",
+  through: "thru",
+  disappear: "dissapear disapear dissappear",
+  depressed: "depresed deppressed depressd",
 };
 
 export const WORD_REPLACEMENTS = new Map(

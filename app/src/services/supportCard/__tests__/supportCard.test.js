@@ -2,6 +2,7 @@ import { flushPromises } from "../../../../../dev/testing/flushPromises";
 import { createWorryFields, launchSignedInDevice } from "../../../../../dev/testing/testDevice";
 
 const RISK_TEXT = "Long day. I want to die.";
+const CUE_TEXT = "So alone, nothing helps.";
 
 async function getPendingKind({ services }) {
   await flushPromises();
@@ -72,10 +73,27 @@ describe("saved rows", () => {
 
   test.each([
     ["other words change", "Very long day. I really want to die today. Pasta for tea.", null],
+    ["cues of the same kind are added", `${RISK_TEXT} ${CUE_TEXT}`, null],
     ["a new risk sentence is added", `${RISK_TEXT} I cut myself.`, "support"],
     ["the same phrase is written again", `${RISK_TEXT} Still, I want to die.`, "support"],
   ])("when %s in an acknowledged entry", async (_name, body, expectedKind) => {
     const { id } = await saveEntry(device, { body: RISK_TEXT });
+    await acknowledgeCard(device);
+    await saveEntry(device, { id, body });
+    expect(await getPendingKind(device)).toBe(expectedKind);
+  });
+
+  test("raises the card for cues with no phrase", async () => {
+    await saveEntry(device, { body: CUE_TEXT });
+    expect(await getPendingKind(device)).toBe("support");
+  });
+
+  test.each([
+    ["more cues are added", `${CUE_TEXT} Tired of pretending.`, null],
+    ["a phrase is added", `${CUE_TEXT} ${RISK_TEXT}`, "support"],
+    ["cues of abuse are added", `${CUE_TEXT} We walk on eggshells when dad drinks.`, "safety"],
+  ])("when %s after cues were acknowledged", async (_name, body, expectedKind) => {
+    const { id } = await saveEntry(device, { body: CUE_TEXT });
     await acknowledgeCard(device);
     await saveEntry(device, { id, body });
     expect(await getPendingKind(device)).toBe(expectedKind);
