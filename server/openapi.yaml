@@ -105,6 +105,7 @@ paths:
       operationId: logout
       tags: [auth, raw]
       summary: Revokes the session that the bearer `token` or `revocation_token` names.
+      description: Safe to repeat. Once the account is deleted, either token gets 401 `account_deleted`.
       responses:
         "204":
           description: The session is revoked.

@@ -74,6 +74,12 @@ export function createAccounts({ getTime }) {
       return { ...tokens, profile: account.rows.listRows("profiles")[0] };
     },
 
+    logOut(token) {
+      const hasToken = ({ tokens }) => Object.values(tokens).includes(token);
+      revokeSessions(hasToken);
+      if (sessions.find(hasToken)?.account.isDeleted) throw new HttpError(401, "account_deleted");
+    },
+
     /** Returns the account that `token` is signed in to, or throws a 401. */
     authenticate(token) {
       const session = sessions.find(({ tokens }) => tokens.token === token);

@@ -40,7 +40,7 @@ export function createFakeServer({ contentItems = [], questTemplates = [], getTi
     "POST /auth/register": ({ body }) => createJsonResponse(202, accounts.register(body)),
     "POST /auth/code": ({ body }) => createJsonResponse(202, accounts.sendCode(body)),
     "POST /auth/login": ({ body }) => accounts.logIn(body),
-    "POST /auth/logout": ({ token }) => accounts.revokeSessions(({ tokens }) => Object.values(tokens).includes(token)),
+    "POST /auth/logout": ({ token }) => accounts.logOut(token),
     "DELETE /account": ({ token }) => accounts.deleteAccount(accounts.authenticate(token)),
     "POST /sync": ({ body, token }) => {
       const { rows } = accounts.authenticate(token);

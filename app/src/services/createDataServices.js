@@ -1,5 +1,6 @@
 import { createApiClient } from "./api/apiClient";
 import { createAuthService } from "./auth/authService";
+import { createDeletionCheck } from "./auth/deletionCheck";
 import { createRevocationQueue } from "./auth/revocationQueue";
 import { createSessionManager } from "./auth/sessionManager";
 import { createClock } from "./clock/clock";
@@ -41,6 +42,7 @@ export function createDataServices({ platform, apiUrl, fetch, getDeviceTime = ()
     close: () => Promise.all([store.close(), drafts.unload(), accountValues.unload()]),
   };
   const sessionManager = createSessionManager({ secureStore, accountStorage, accountData, revocationQueue });
+  const deletionCheck = createDeletionCheck({ api, sessionManager, platform });
   const auth = createAuthService({ api, sessionManager, revocationQueue, platform });
 
   auth.addListener("signIn", () => {
@@ -54,8 +56,11 @@ export function createDataServices({ platform, apiUrl, fetch, getDeviceTime = ()
   async function start() {
     await migrateStorage({ keyValueStorage, deviceStorage });
     await Promise.all([clock.load(), preferences.load()]);
-    if (subscriptions.length === 0) subscriptions = [sync.watchTriggers(), revocationQueue.watchTriggers()];
+    if (subscriptions.length === 0) {
+      subscriptions = [sync.watchTriggers(), revocationQueue.watchTriggers(), deletionCheck.watchTriggers()];
+    }
     await sessionManager.restoreSession();
+    deletionCheck.checkAccount();
   }
 
   /** Cancels every timer, subscription and sync request. */

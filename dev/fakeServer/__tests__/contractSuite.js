@@ -77,6 +77,15 @@ export function declareContractTests(getServer) {
 
       await expect(sync([])).rejects.toMatchObject({ status: 401, code: "account_deleted" });
     });
+
+    test("a deleted account's revocation token gets account_deleted", async () => {
+      await api.delete("/account");
+
+      await expect(api.post("/auth/logout", { token: session.revocation_token })).rejects.toMatchObject({
+        status: 401,
+        code: "account_deleted",
+      });
+    });
   });
 
   describe("sync", () => {

@@ -37,6 +37,17 @@ func TestEveryDeviceOfADeletedAccountIsToldSo(t *testing.T) {
 	requireError(t, f.member.Send(t, "DELETE", "/account", nil), 401, "account_deleted")
 }
 
+func TestRevocationTokenOfAnEndedSessionIsToldOfTheDeletion(t *testing.T) {
+	f := startFixture(t)
+	other := f.SignIn(t, email)
+	other.Token = other.RevocationToken
+	requireStatus(t, other.Send(t, "POST", "/auth/logout", nil), 204)
+
+	requireStatus(t, f.member.Send(t, "DELETE", "/account", nil), 204)
+
+	requireError(t, other.Send(t, "POST", "/auth/logout", nil), 401, "account_deleted")
+}
+
 func TestDeletedAccountCannotSignIn(t *testing.T) {
 	f := startFixture(t)
 	f.setFirstPassword()

@@ -42,7 +42,10 @@ func (s *Service) Authenticate(ctx context.Context, token string) (identity.Prin
 	now := s.deps.Clock.Now().Truncate(time.Millisecond)
 	session, err := s.store.GetSignInSession(ctx, queries.GetSignInSessionParams{ID: sessionID, Now: now})
 	if errors.Is(err, pgx.ErrNoRows) {
-		return identity.Principal{}, s.explainMissingSession(ctx, subject)
+		if err := s.checkNotDeleted(ctx, subject); err != nil {
+			return identity.Principal{}, err
+		}
+		return identity.Principal{}, errUnauthorized
 	}
 	if err == nil && now.Sub(session.LastUsedAt) >= extensionInterval {
 		err = s.store.ExtendSignInSession(ctx, queries.ExtendSignInSessionParams{
@@ -55,25 +58,26 @@ func (s *Service) Authenticate(ctx context.Context, token string) (identity.Prin
 	return identity.Principal{UserID: session.UserID, SessionID: sessionID, Role: api.Role(session.Role)}, nil
 }
 
-func (s *Service) explainMissingSession(ctx context.Context, userID string) error {
+// checkNotDeleted returns errAccountDeleted if userID has a deletion receipt.
+func (s *Service) checkNotDeleted(ctx context.Context, userID string) error {
 	isDeleted, err := s.store.HasDeletionReceipt(ctx, computeDeletionReceipt(userID))
-	switch {
-	case err != nil:
-		return err
-	case isDeleted:
+	if err == nil && isDeleted {
 		return errAccountDeleted
-	default:
-		return errUnauthorized
 	}
+	return err
 }
 
 // Logout revokes the session that token names. token may be a revocation token, and the session may be gone already.
+// It reports a deleted account, so that a signed-out device that still holds the account's rows can wipe them.
 func (s *Service) Logout(ctx context.Context, token string) error {
-	sessionID, _, err := s.signer.parseToken(token, audienceSession, audienceRevocation)
+	sessionID, subject, err := s.signer.parseToken(token, audienceSession, audienceRevocation)
 	if err != nil {
 		return errUnauthorized
 	}
-	return s.store.DeleteSignInSession(ctx, sessionID)
+	if err := s.store.DeleteSignInSession(ctx, sessionID); err != nil {
+		return err
+	}
+	return s.checkNotDeleted(ctx, subject)
 }
 
 // ListDevices returns the caller's sessions, newest first, and the time of the account's last login.

@@ -29,7 +29,7 @@ func (s signer) signTokens(userID, sessionID uuid.UUID) (token, revocationToken 
 		return "", "", err
 	}
 	revocationToken, err = s.signToken(jwt.RegisteredClaims{
-		ID: sessionID.String(), Audience: jwt.ClaimStrings{audienceRevocation},
+		ID: sessionID.String(), Subject: userID.String(), Audience: jwt.ClaimStrings{audienceRevocation},
 	})
 	return token, revocationToken, err
 }

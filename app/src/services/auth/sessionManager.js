@@ -69,6 +69,11 @@ export function createSessionManager({ secureStore, accountStorage, accountData,
     await removeOwnerlessData();
   }
 
+  async function getEndedSessionToken() {
+    if (state.getState().signedOutReason !== "session_expired") return undefined;
+    return (await storedSession.read())?.revocation_token;
+  }
+
   return {
     state,
     getToken: () => token,
@@ -89,7 +94,7 @@ export function createSessionManager({ secureStore, accountStorage, accountData,
         if (ownerId === null) {
           await removeOwnerlessData();
           setSignedOut(null);
-        } else if (session?.user_id === ownerId) {
+        } else if (session?.token && session.user_id === ownerId) {
           await openAccount(session);
         } else {
           setSignedOut("session_expired");
@@ -115,8 +120,18 @@ export function createSessionManager({ secureStore, accountStorage, accountData,
         if (refusedToken !== token) return;
         if (code === "account_deleted") return wipeAccount("account_deleted");
         await closeAccount("session_expired");
-        await storedSession.remove();
+        const { revocation_token, user_id } = await storedSession.read();
+        await storedSession.write({ revocation_token, user_id });
       });
     },
+
+    /** Resolves with the revocation token of the ended session whose rows the device still holds, if there is one. */
+    getEndedSessionToken,
+
+    /** Wipes the hidden rows, unless someone has signed in since `getEndedSessionToken` returned `revocationToken`. */
+    wipeEndedSession: (revocationToken) =>
+      runSerially(async () => {
+        if (revocationToken === (await getEndedSessionToken())) await wipeAccount("account_deleted");
+      }),
   };
 }

@@ -234,6 +234,21 @@ describe("after a 401", () => {
     expect(services.store.getRows("worries")).toHaveLength(3);
   });
 
+  test("removes the session's token from the secure store", async () => {
+    const { platform } = await launchExpiredDevice();
+
+    expect(JSON.parse(platform.secureStore.values.get("session"))).not.toHaveProperty("token");
+  });
+
+  test("keeps the data through a launch while the account exists", async () => {
+    const { services } = await (await launchExpiredDevice()).restart();
+    await runPendingTasks();
+
+    await services.auth.logIn(CREDENTIALS);
+
+    expect(services.drafts.getValue("journal/new")).toBe("Private");
+  });
+
   test("ignores the refusal of an earlier session's token", async () => {
     const { services } = await launchSignedInDevice();
 
@@ -254,6 +269,34 @@ test("deleting the account wipes this device, and another at its next sync", asy
     expect(getAuthState(device).signedOutReason).toBe("account_deleted");
     expect(listAccountKeys(device)).toEqual([]);
   }
+});
+
+describe("a device that was signed out before the account was deleted", () => {
+  async function launchDeviceOfDeletedAccount() {
+    const device = await launchExpiredDevice();
+    const otherDevice = await launchSignedInDevice({ server: device.server });
+    await otherDevice.services.auth.deleteAccount();
+    return device;
+  }
+
+  test("is wiped at its next launch", async () => {
+    const device = await (await launchDeviceOfDeletedAccount()).restart();
+
+    await runPendingTasks();
+
+    expect(getAuthState(device).signedOutReason).toBe("account_deleted");
+    expect(listAccountKeys(device)).toEqual([]);
+  });
+
+  test("is wiped when it reconnects", async () => {
+    const device = await launchDeviceOfDeletedAccount();
+    device.platform.network.setOnline(false);
+
+    device.platform.network.setOnline(true);
+    await runPendingTasks();
+
+    expect(listAccountKeys(device)).toEqual([]);
+  });
 });
 
 describe("a storage failure while the account opens", () => {
