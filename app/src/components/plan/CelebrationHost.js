@@ -1,9 +1,8 @@
-import { createContext, useContext, useState } from "react";
+import { createContext, useCallback, useContext, useState } from "react";
 import { View } from "react-native";
 
 import { useServices } from "../../context/ServicesContext";
-import { getLevel } from "../../entities/xp";
-import { useTotalXp } from "../../hooks/useTotalXp";
+import { getLevel, getTotalXp } from "../../entities/xp";
 import { getTint } from "../../styles/tokens";
 import { Avatar } from "../avatar/Avatar";
 import { Button } from "../ui/Button";
@@ -22,17 +21,20 @@ export function useCelebration() {
 
 /** Shows the level-up sheet for the screens inside it. */
 export function CelebrationHost({ children }) {
-  const { platform } = useServices();
-  const totalXp = useTotalXp();
+  const { platform, store, sync } = useServices();
   const [reachedLevel, setReachedLevel] = useState(null);
   const closeSheet = () => setReachedLevel(null);
 
-  // A caller holds the function from the render in which it was pressed, so `totalXp` is the total before its save.
-  function celebrateXp(gainedXp) {
-    platform.haptics.playSuccess();
-    const level = getLevel(totalXp + gainedXp);
-    if (level > getLevel(totalXp)) setReachedLevel(level);
-  }
+  // The function is stable and reads the rows when called, so that a change in XP does not render every caller again.
+  const celebrateXp = useCallback(
+    (gainedXp) => {
+      platform.haptics.playSuccess();
+      const hasAllRows = sync.state.getState().hasSynced && ["quests", "goal_checks"].every(store.isTableLoaded);
+      const totalXp = getTotalXp(store.getRows("quests"), store.getRows("goal_checks"));
+      if (hasAllRows && getLevel(totalXp) > getLevel(totalXp - gainedXp)) setReachedLevel(getLevel(totalXp));
+    },
+    [platform, store, sync],
+  );
 
   return (
     <CelebrationContext value={celebrateXp}>
