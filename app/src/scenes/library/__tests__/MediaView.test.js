@@ -79,6 +79,16 @@ test("pauses when the help sheet opens", async () => {
   expect(media.getStatus().isPlaying).toBe(false);
 });
 
+test("pauses when the app locks", async () => {
+  const { services, platform } = await renderItem(podcast);
+  await act(() => services.appLock.setPin("2580"));
+  await pressButton("Play");
+
+  await act(async () => platform.appState.setActive(false));
+
+  expect(platform.media.getStatus().isPlaying).toBe(false);
+});
+
 test("resumes from where playback failed", async () => {
   const { media, updateStatus } = await playItem(podcast);
   await updateStatus({ positionSeconds: 20, isPlaying: false, error: "connection lost" });
