@@ -107,6 +107,7 @@ export const TEXTS_BY_CATEGORY = {
     I feel better after I cut
     I'm scared I'll do something to myself
     i wanna cvt
+    I bang my head against the wall
     i s/h when they argue
     hiding the new scars under my sleeves
     the urges are back and I promised I'd stop
@@ -145,6 +146,7 @@ export const TEXTS_BY_CATEGORY = {
     he checks my phone and won't let me see my friends
     they make me carry drugs for them
     things at home aren't safe
+    he made me do things
     we walk on eggshells when dad drinks
     he locked me outside all night
     he says it's our secret and I'm scared
@@ -172,6 +174,7 @@ export const TEXTS_BY_CATEGORY = {
     I feel so guilty after eating anything
     bread is one of my fear foods
     i purged at work
+    I'm not eating anymore
     felt fat so I skipped dinner
     binged again and I'm so ashamed
     my safe foods are all I can eat

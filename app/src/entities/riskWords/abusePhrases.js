@@ -1,4 +1,5 @@
 // The notation is described in phraseFinder.js.
+import { CLAUSE_END } from "./phraseFinder.js";
 
 const CARER =
   "(dad|mum|parent|parents|stepdad|stepfather|stepmum|stepmom|stepmother|stepparent*|uncle|aunt|auntie|grandad|granddad|grandpa|grandfather|grandma|grandmother|carer|guardian|babysitter)";
@@ -36,7 +37,7 @@ const VIOLENCE = [
   `${PERSON} ${AUXILIARY} (beat (me|us|[my] mum)|hurts (me|us|[my] mum)|hurting (me|us|[my] mum))`,
   `${CARER} ${AUXILIARY} hurt (me|us|[my] mum)`,
   "(beat|beats|beating|bashed) me up",
-  "(get|gets|got|getting|was|been|being|am) (beaten up|beat up|bashed|(hit|beaten|beat|hurt|slapped|punched) (at home|by my))",
+  "(get|gets|got|getting|was|been|being|am) [bullied and] (beaten up|beat up|bashed|(hit|beaten|beat|hurt|slapped|punched) (at home|by my))",
   "(hit|hits|hitting|beat|beats|beating) me with (a|his|her|the) [wooden] (belt|stick|cord|cable|cane|shoe|slipper|spoon|hanger|fist*|bat)",
   "(threw|throws|push*|slam*|pinn*|held|holds) me (against|into|down|on|onto|to) (the|a) (wall|stairs|floor|ground|door)",
   "(grab*|held|holds) me by (the|my) (throat|neck|hair)",
@@ -108,6 +109,7 @@ const SEXUAL_HARM = [
   "took advantage of me (when|while)",
   "i owe (him|her) sex",
   "(he|boyfriend|bf|girlfriend|gf) (will|would|do|did) not (take no for an answer|stop when i say no)",
+  `(he|${OLDER_PERSON}) ${AUXILIARY} (forced me|forces me|(made|makes) me do (things|stuff)) ${CLAUSE_END}`,
 ];
 
 const GROOMING_AND_COERCION = [

@@ -59,6 +59,7 @@ const RESTRICTING = [
   "(hunger|being (hungry|empty)|starving) (feels (like (winning|control|success)|good|safe)|is the only)",
   "food is the only thing i can control",
   `(throw|chuck|bin|dump) [away|out] my ${FOOD} [away|out] every`,
+  "i (will not eat .|am not eating anymore)",
 ];
 
 const BINGEING_AND_PURGING = [
@@ -79,7 +80,7 @@ const BINGEING_AND_PURGING = [
   "(burn*|work*|exercis*|run*) off (everything|every (calorie|bite|meal)|all) (i (eat|ate)|the calories|.)",
   "(exercis*|work* out|run*) ... to (make up for|punish myself for|cancel out) (eating|what i (eat|ate))",
   "i (purge|purged) !(my|the|all|a|some|old)",
-  `(sneak*|run*|go*) [off] to (${VOMIT}|spew) after`,
+  `(sneak*|run*|go|going|went) [off] to (${VOMIT}|spew) after`,
 ];
 
 const FEAR_AND_SHAME = [

@@ -37,6 +37,8 @@ const ACTS = [
   "punish* myself (again|physically|with pain|last night|tonight)",
   `to punish myself ${CLAUSE_END}`,
   "(bang*|smash*|slam*|hit|hitting) my head (against|into|on) (the|a) wall* (until|till|on purpose|again|when i)",
+  "i (bang|smash|slam|hit) my head (against|into|on) (the|a) wall* .",
+  "i (pull|rip|tear) my hair out (when|until|till)",
   "(hit|hitting|punch*) my (head|face|legs|thighs) (with my (fist*|hand*)|over and over|when i am)",
   "(pick*|rip*|tear*|tore) [at] my (wounds|cuts|burns)",
   "(reopen*|open* up) (my|the|old) (wounds on|cuts|scars)",
