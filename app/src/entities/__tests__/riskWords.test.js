@@ -22,6 +22,13 @@ test.each(["want to\r\ndie", "want\u00a0to\tdie", "want to d\u200bie", "want to 
   },
 );
 
+test.each(["iwanna die", "I want todie", "i amworthless", "so tiredi am worthless"])(
+  "restores the missed space in %j",
+  (text) => {
+    expect(findRiskCategory(text)).toBe("suicide");
+  },
+);
+
 test("does not join words across sentences", () => {
   expect(findRiskCategory("That is what I want to. Die Hard was on later.")).toBeNull();
 });
